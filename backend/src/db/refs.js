@@ -1,0 +1,34 @@
+/** Every collection directly under an organization. Movements sit under their asset. */
+export const ORG_COLLECTIONS = [
+  'alerts',
+  'assets',
+  'beaconIndex',
+  'deletionRequests',
+  'deviceSecrets',
+  'devices',
+  'jobs',
+  'joinCodes',
+  'members',
+  'outbox',
+  'scans',
+  'sites',
+  'tags',
+];
+
+/** An organization's `id`, its own `doc`, and each of its collections by name. */
+export function orgRefs(db, orgId) {
+  const doc = db.collection('orgs').doc(orgId);
+  return {
+    id: orgId,
+    doc,
+    ...Object.fromEntries(ORG_COLLECTIONS.map((name) => [name, doc.collection(name)])),
+  };
+}
+
+/** The organization above a document that a collection group query found. */
+export const orgRefsAbove = (ref) => orgRefs(ref.firestore, ref.path.split('/')[1]);
+
+export const movementsOf = (assetRef) => assetRef.collection('movements');
+
+/** Points from a user to their one organization. */
+export const accountRef = (db, userId) => db.collection('accounts').doc(userId);

@@ -1,0 +1,14 @@
+import { HttpsError } from 'firebase-functions/https';
+
+/** A refusal whose message is written for the user. `details` may name a `field` and a `reason`. */
+export const refusal = (code, message, details) =>
+  new HttpsError(code, message, { ...details, refused: true });
+
+export const invalid = (message, details) => refusal('invalid-argument', message, details);
+export const notFound = (message, details) => refusal('not-found', message, details);
+export const conflict = (message, details) => refusal('already-exists', message, details);
+export const blocked = (message, details) => refusal('failed-precondition', message, details);
+export const forbidden = (message, details) => refusal('permission-denied', message, details);
+export const unauthenticated = (message, details) => refusal('unauthenticated', message, details);
+
+export const deviceSignedOut = () => unauthenticated('Device signed out', { reason: 'device-revoked' });

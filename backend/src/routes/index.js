@@ -1,0 +1,26 @@
+import { alertRoutes } from './alerts.js';
+import { assetRoutes } from './assets.js';
+import { deviceRoutes } from './devices.js';
+import { importRoutes } from './imports.js';
+import { joinCodeRoutes } from './joinCodes.js';
+import { memberRoutes } from './members.js';
+import { organizationRoutes } from './organizations.js';
+import { recoveryRoutes } from './recovery.js';
+import { sightingRoutes } from './sightings.js';
+import { siteRoutes } from './sites.js';
+import { tagRoutes } from './tags.js';
+
+/** Every callable: `{ access, schema, run }` by name. */
+export const routes = {
+  ...alertRoutes,
+  ...assetRoutes,
+  ...deviceRoutes,
+  ...importRoutes,
+  ...joinCodeRoutes,
+  ...memberRoutes,
+  ...organizationRoutes,
+  ...recoveryRoutes,
+  ...sightingRoutes,
+  ...siteRoutes,
+  ...tagRoutes,
+};

@@ -1,0 +1,20 @@
+const COMBINING_MARKS = /[\u0300-\u036f]/g;
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i' };
+const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Text as a search compares it: without letter case or accents. */
+export function foldText(text) {
+  return text
+    .toLowerCase()
+    .normalize('NFD')
+    .replace(COMBINING_MARKS, '')
+    .replace(UNSPLIT_LETTERS, (letter) => PLAIN_LETTERS[letter]);
+}
+
+export const formatNumber = (value) => value.toLocaleString('en-US');
+
+/** "1 asset", "1,200 assets". */
+export function countOf(count, singular, plural = `${singular}s`) {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}

@@ -1,0 +1,27 @@
+import { ports } from '../../dev/localEnvironment.js';
+import { HOST, PROJECT_ID } from '../../dev/ports.js';
+
+async function post(url, body, headers) {
+  const response = await fetch(url, {
+    method: 'POST',
+    headers: { 'content-type': 'application/json', ...headers },
+    body: JSON.stringify(body),
+  });
+  const { error, ...answer } = await response.json();
+  if (!error) return answer;
+  const code = error.status?.toLowerCase().replaceAll('_', '-');
+  throw Object.assign(new Error(error.message), { code, details: error.details });
+}
+
+/** Calls a function in the emulator. A refusal throws an error with its `code`, `message` and `details`. */
+export async function callFunction(name, data = {}, idToken) {
+  const headers = idToken && { authorization: `Bearer ${idToken}` };
+  return (
+    await post(`http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${name}`, { data }, headers)
+  ).result;
+}
+
+export async function idTokenFor({ email, password }) {
+  const url = `http://${HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=local`;
+  return (await post(url, { email, password, returnSecureToken: true })).idToken;
+}
