@@ -9,6 +9,7 @@ export * from './beacons/advertisement.js';
 export * from './beacons/identity.js';
 export * from './boundaries/index.js';
 export * from './geo/index.js';
+export * from './mapping/index.js';
 export * from './recovery/index.js';
 export * from './registers/index.js';
 export * from './scanning/index.js';
