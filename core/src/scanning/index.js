@@ -1,1 +1,2 @@
-export {};
+export * from './beaconList.js';
+export * from './readiness.js';
