@@ -1,1 +1,3 @@
-export const teamJobs = [];
+import { stripTagJob } from '../services/tagDeletion.js';
+
+export const teamJobs = [stripTagJob];
