@@ -1,1 +1,2 @@
-export {};
+export { siteAreaM2, siteContains } from './outlines.js';
+export { distanceM, M_PER_DEGREE, offsetBy, offsetFrom, wrapLongitude } from './points.js';

@@ -1,1 +1,2 @@
-export {};
+export { fixProblem } from './fixes.js';
+export { statusAt, UNTRACKED } from './status.js';
