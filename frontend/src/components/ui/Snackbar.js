@@ -1,0 +1,40 @@
+import { useWindowInsets } from '../../context/WindowInsetsContext';
+import { corner, space, themedStyles } from '../../theme';
+import Icon from './Icon';
+import Rise from './Rise';
+import Words from './Words';
+
+// Clears the tab bar or a form's footer, whichever is showing.
+const LIFT = 84;
+
+export default function Snackbar({ message, tone }) {
+  const styles = useStyles();
+  const insets = useWindowInsets();
+  return (
+    <Rise role="alert" aria-live="polite" style={[styles.snackbar, { bottom: insets.bottom + LIFT }]}>
+      <Icon name={tone === 'good' ? 'checkmark-circle' : 'alert-circle'} tone={tone} size={22} />
+      <Words variant="label" style={styles.message}>
+        {message}
+      </Words>
+    </Rise>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  snackbar: {
+    position: 'absolute',
+    left: space.lg,
+    right: space.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    padding: space.md,
+    borderRadius: corner.control,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+    boxShadow: colors.floatingShadow,
+    pointerEvents: 'none',
+  },
+  message: { flex: 1 },
+}));

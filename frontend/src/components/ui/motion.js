@@ -1,0 +1,3 @@
+import { Platform } from 'react-native';
+
+export const DRIVER = { useNativeDriver: Platform.select({ native: true, default: false }) };
