@@ -1,1 +1,4 @@
 export * from './edits.js';
+export * from './filters.js';
+export * from './order.js';
+export * from './whereabouts.js';

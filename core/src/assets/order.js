@@ -1,0 +1,26 @@
+import { foldText } from '../text.js';
+import { statusAt } from '../tracking/index.js';
+import { perRecord } from './perRecord.js';
+
+const MOST_URGENT_FIRST = ['off_site', 'unknown', 'on_site'];
+const NUMBER_WIDTH = 16;
+
+// Padding puts "Drill 2" before "Drill 10" without Intl.Collator, which on a phone is a native call a pair.
+const nameKeyOf = perRecord(
+  ({ id, name }) =>
+    `${foldText(name).replace(/\d+/g, (digits) => digits.padStart(NUMBER_WIDTH, '0'))}\0${id}`,
+);
+
+const RANKS = {
+  name: () => 0,
+  lastSeen: (asset) => -(asset.lastSeenAt ?? 0),
+  status: (asset, now) => (asset.missingSince ? -1 : MOST_URGENT_FIRST.indexOf(statusAt(asset, now))),
+};
+
+/** A sorted copy, by 'name', 'lastSeen' (newest first) or 'status' (most urgent first). Names break ties. */
+export function sortAssets(assets, order = 'name', now) {
+  return assets
+    .map((asset) => ({ asset, rank: RANKS[order](asset, now), key: nameKeyOf(asset) }))
+    .sort((a, b) => a.rank - b.rank || (a.key < b.key ? -1 : 1))
+    .map(({ asset }) => asset);
+}
