@@ -11,6 +11,20 @@ service cloud.firestore {
       return !(request.auth.token.auth_time in member.revokedSignIns);
     }
 
+    // One trimmed line of 1 to 80 characters, as core's nameField leaves it.
+    function isName(text) {
+      return text is string && text.size() <= 80 && text.matches('[^\\pZ\\p{Cc}]+( [^\\pZ\\p{Cc}]+)*');
+    }
+
+    // Tokens are added by the server, which ties each to one device, so that revoking it ends its pushes.
+    function isProfileEdit(before, after) {
+      return after.diff(before).affectedKeys().hasOnly(['name', 'pushTokens'])
+        && isName(after.name)
+        && after.pushTokens is list
+        && after.pushTokens.size() <= before.pushTokens.size()
+        && before.pushTokens.hasAll(after.pushTokens);
+    }
+
     match /accounts/{userId} {
       allow get: if isUser(userId);
     }
@@ -41,6 +55,17 @@ service cloud.firestore {
       match /members/{userId} {
         allow get: if isUser(userId) && (resource == null || signInStands(resource.data));
         allow read: if isAdmin();
+        allow update: if isUser(userId) && signInStands(resource.data)
+          && isProfileEdit(resource.data, request.resource.data);
+      }
+
+      // A pending request has its user's id, so nobody has two. Deleting it takes it back.
+      match /deletionRequests/{userId} {
+        allow get, delete: if isUser(userId) && isMember();
+        allow read: if isAdmin();
+        allow create: if isUser(userId) && isMember() && request.resource.data == {
+          'id': userId, 'userId': userId, 'orgId': orgId, 'requestedAt': request.time, 'status': 'pending'
+        };
       }
 
       match /sites/{siteId} {

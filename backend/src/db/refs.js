@@ -6,6 +6,7 @@ export const ORG_COLLECTIONS = [
   'deletionRequests',
   'deviceSecrets',
   'devices',
+  'formerMembers',
   'jobs',
   'joinCodes',
   'members',
@@ -32,3 +33,6 @@ export const movementsOf = (assetRef) => assetRef.collection('movements');
 
 /** Points from a user to their one organization. */
 export const accountRef = (db, userId) => db.collection('accounts').doc(userId);
+
+/** Counts of wrong join codes, one for each network. */
+export const joinGuessesIn = (db) => db.collection('joinGuesses');

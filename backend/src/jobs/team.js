@@ -1,3 +1,5 @@
+import { signOutFormerMemberJob } from '../services/members.js';
+import { eraseOrganizationJob } from '../services/organizationDeletion.js';
 import { stripTagJob } from '../services/tagDeletion.js';
 
-export const teamJobs = [stripTagJob];
+export const teamJobs = [eraseOrganizationJob, signOutFormerMemberJob, stripTagJob];
