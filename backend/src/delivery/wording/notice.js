@@ -2,15 +2,15 @@ import { countOf, groupBy, inOrderOfEvents, storyOf, unique } from '@picket/core
 import { isLongBefore, timeWords } from './times.js';
 
 const LOOKS = {
-  left: { label: 'Left site', tone: 'danger' },
-  returned: { label: 'Returned', tone: 'success' },
-  round_trip: { label: 'Left and returned', tone: 'success' },
+  left: { label: 'Left site', tone: 'bad' },
+  returned: { label: 'Returned', tone: 'good' },
+  round_trip: { label: 'Left and returned', tone: 'good' },
   moved: { label: 'Moved', tone: 'brand' },
-  found: { label: 'Missing asset found', tone: 'warning' },
+  found: { label: 'Missing asset found', tone: 'warn' },
 };
 const REMINDERS = {
-  left: { label: 'Still out', tone: 'danger', state: 'still out', preposition: 'of' },
-  returned: { label: 'Back on site', tone: 'success', state: 'back on site', preposition: 'at' },
+  left: { label: 'Still out', tone: 'bad', state: 'still out', preposition: 'of' },
+  returned: { label: 'Back on site', tone: 'good', state: 'back on site', preposition: 'at' },
 };
 
 function reminderHeadline(alerts) {

@@ -8,9 +8,9 @@ const GROUND = '#F4F9FF';
 const RULE = '1px solid #DCE8F5';
 const TONES = {
   brand: { ink: '#005EB0', tint: '#E6F1FA', darkInk: '#8CC4FF' },
-  danger: { ink: '#B3261E', tint: '#F7E9E9', darkInk: '#FFB4AB' },
-  success: { ink: '#0A6E47', tint: '#E7F1ED', darkInk: '#7ADBAE' },
-  warning: { ink: '#855400', tint: '#F3EEE6', darkInk: '#F5C56B' },
+  bad: { ink: '#B3261E', tint: '#F7E9E9', darkInk: '#FFB4AB' },
+  good: { ink: '#0A6E47', tint: '#E7F1ED', darkInk: '#7ADBAE' },
+  warn: { ink: '#855400', tint: '#F3EEE6', darkInk: '#F5C56B' },
 };
 const TABLE = markup`role="presentation" cellpadding="0" cellspacing="0" border="0"`;
 
