@@ -1,0 +1,73 @@
+import { foldText } from '@picket/core';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useTags } from '../../context/OrgDataContext';
+import { ActionButton, ChoiceChip, FieldError, SearchField, Stack, Words } from '../ui';
+import TagNameSheet from './TagNameSheet';
+
+const SHOWN_UNCHOSEN = 16;
+
+/** Takes a tag out of the choice when someone deletes it, since it has no chip left to do that with. */
+function useDropDeleted({ byId, phase, offline }, value, onChange, justCreatedId) {
+  const dropDeleted = useEffectEvent(() => {
+    const kept = value.filter((id) => byId.has(id) || id === justCreatedId);
+    if (kept.length < value.length) onChange(kept);
+  });
+  useEffect(() => {
+    if (phase === 'ready' && !offline) dropDeleted();
+  }, [byId, phase, offline]);
+}
+
+/** Chooses any number of tags, by id. Unless `canCreate` is false, a missing one can be made on the spot. */
+export default function TagPicker({ value, onChange, error, canCreate = true }) {
+  const tags = useTags();
+  const [search, setSearch] = useState('');
+  const [creating, setCreating] = useState(false);
+  const [createdId, setCreatedId] = useState(null);
+  useDropDeleted(tags, value, onChange, createdId);
+
+  const wanted = foldText(search.trim());
+  const matches = tags.items.filter(({ name }) => foldText(name).includes(wanted));
+  const shown = matches.filter(({ id }, index) => index < SHOWN_UNCHOSEN || value.includes(id));
+  const toggle = (id) => onChange(value.includes(id) ? value.filter((each) => each !== id) : [...value, id]);
+
+  function chooseCreated(id) {
+    setCreatedId(id);
+    setSearch('');
+    onChange([...value, id]);
+  }
+
+  return (
+    <Stack gap="xs">
+      {tags.items.length > SHOWN_UNCHOSEN && (
+        <SearchField label="Search tags" value={search} onChange={setSearch} />
+      )}
+      <Stack row wrap gap="sm" style={{ rowGap: 0 }}>
+        {shown.map(({ id, name }) => (
+          <ChoiceChip
+            key={id}
+            label={name}
+            icon={value.includes(id) ? 'checkmark' : 'pricetag-outline'}
+            selected={value.includes(id)}
+            onPress={() => toggle(id)}
+          />
+        ))}
+        {canCreate && (
+          <ActionButton
+            kind="plain"
+            size="small"
+            icon="add"
+            label="New tag"
+            onPress={() => setCreating(true)}
+          />
+        )}
+      </Stack>
+      {matches.length > shown.length && (
+        <Words variant="small" tone="muted">
+          Search to find the other {matches.length - shown.length}.
+        </Words>
+      )}
+      <FieldError message={error} />
+      {creating && <TagNameSheet onSaved={chooseCreated} onClose={() => setCreating(false)} />}
+    </Stack>
+  );
+}
