@@ -5,7 +5,6 @@ import { importRoutes } from './imports.js';
 import { joinCodeRoutes } from './joinCodes.js';
 import { memberRoutes } from './members.js';
 import { organizationRoutes } from './organizations.js';
-import { recoveryRoutes } from './recovery.js';
 import { sightingRoutes } from './sightings.js';
 import { siteRoutes } from './sites.js';
 import { tagRoutes } from './tags.js';
@@ -19,7 +18,6 @@ export const routes = {
   ...joinCodeRoutes,
   ...memberRoutes,
   ...organizationRoutes,
-  ...recoveryRoutes,
   ...sightingRoutes,
   ...siteRoutes,
   ...tagRoutes,

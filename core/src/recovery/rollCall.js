@@ -1,0 +1,38 @@
+import { beaconKeyOf } from '../beacons/identity.js';
+import { siteContains } from '../geo/index.js';
+
+/** An asset's own site is the smallest that holds it, so a yard also expects what is in its store room. */
+function isAt(site, { currentSiteId, lastLat, lastLng }) {
+  if (currentSiteId == null) return false;
+  return currentSiteId === site.id || siteContains(site, { lat: lastLat, lng: lastLng });
+}
+
+/** The assets whose last settled place is in a site, however long ago they were heard there. */
+export const expectedAt = (site, assets) => assets.filter((asset) => isAt(site, asset));
+
+/** What is expected is fixed at the start, because the walk itself moves whatever it hears onto the site. */
+export function startRollCall(site, assets, now) {
+  const expectedIds = expectedAt(site, assets).map(({ id }) => id);
+  return { expectedIds, heardAt: {}, startedAt: now, finishedAt: null };
+}
+
+/** Ticks off the assets of these beacons. Gives the same roll call when none of them is new to it. */
+export function tickOff(rollCall, beacons, assetsByBeacon) {
+  const news = beacons
+    .map(({ key, heardAt }) => [assetsByBeacon.get(key)?.id, heardAt])
+    .filter(([id, heardAt]) => id && heardAt >= rollCall.startedAt && !Object.hasOwn(rollCall.heardAt, id));
+  if (news.length === 0 || rollCall.finishedAt) return rollCall;
+  return { ...rollCall, heardAt: { ...rollCall.heardAt, ...Object.fromEntries(news) } };
+}
+
+/** A roll call's assets as `found`, `notHeard` and `unexpected`. One that is deleted or unlinked drops out. */
+export function tallyRollCall({ expectedIds, heardAt }, assets) {
+  const expected = new Set(expectedIds);
+  const wasHeard = ({ id }) => Object.hasOwn(heardAt, id);
+  const heard = assets.filter(wasHeard).sort((a, b) => heardAt[b.id] - heardAt[a.id]);
+  return {
+    notHeard: assets.filter((asset) => expected.has(asset.id) && !wasHeard(asset) && beaconKeyOf(asset)),
+    found: heard.filter(({ id }) => expected.has(id)),
+    unexpected: heard.filter(({ id }) => !expected.has(id)),
+  };
+}

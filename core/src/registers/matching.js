@@ -1,0 +1,88 @@
+import { parse, v5 } from 'uuid';
+import { beaconKeyOf } from '../beacons/identity.js';
+import { groupBy } from '../lists.js';
+
+// Part of the stored format: with another, a file imported before would no longer be recognized.
+const ID_NAMESPACE = parse('7c1f0d52-3b7e-4c59-9a46-5d2e8b61f0a3');
+// Every site's own list has a number 12, so such a number alone does not say which asset is meant.
+const RUNNING_NUMBER = /^\d{1,4}$/;
+
+const textKey = (text) => (text ?? '').normalize('NFC').toLowerCase();
+
+/** Spreadsheets drop the zeros at the start of a number. */
+export const withoutLeadingZeros = (serial) => serial.replace(/^0+(?=\d+$)/, '');
+
+function marksOf(id, values) {
+  return {
+    id,
+    name: textKey(values.name),
+    serial: withoutLeadingZeros(textKey(values.serial)),
+    notes: textKey(values.notes),
+    beacon: beaconKeyOf(values),
+  };
+}
+
+const agree = (a, b) => !a || !b || a === b;
+const mayBeSame = (row, asset) => agree(row.serial, asset.serial) && agree(row.beacon, asset.beacon);
+
+/** The ways in which a row can be an asset, from the surest. Each gives a key, or none where it does not apply. */
+function waysToMatch(rows, assets) {
+  const counts = [rows, assets].map((list) => groupBy(list, ({ serial }) => serial));
+  const identifies = (serial) =>
+    !RUNNING_NUMBER.test(serial) && counts.every((by) => by.get(serial)?.length === 1);
+  return [
+    { keyOf: ({ id, name }) => id && `${id}\n${name}` },
+    { keyOf: ({ id }) => id },
+    { keyOf: ({ name, beacon }) => beacon && `${name}\n${beacon}`, accepts: mayBeSame },
+    { keyOf: ({ name, serial }) => serial && `${name}\n${serial}` },
+    { keyOf: ({ serial }) => identifies(serial) && serial },
+    { keyOf: ({ name, serial, tags, notes }) => `${name}\n${serial}\n${tags}\n${notes}`, accepts: mayBeSame },
+    { keyOf: ({ name, serial }) => !serial && name, accepts: mayBeSame },
+    // A serial number on one side only. The keys keep apart the thousands of pairs that both have one.
+    { keyOf: ({ name, serial }, isRow) => `${name}\n${Boolean(serial) === isRow}`, accepts: mayBeSame },
+  ];
+}
+
+/**
+ * Pairs a register's entries with the assets that they describe, each at most once. Gives, in the entries'
+ * order, `{ asset }`, or `{ newId }` for a new one, or `{ editedAsset }` for a row that made an asset which
+ * has since been edited beyond recognition. A new id depends only on the row, so no repeat adds it twice.
+ */
+export function matchEntries(entries, assets, tagsKeyOf) {
+  const rows = entries.map(({ id, values }) => ({ ...marksOf(id, values), tags: tagsKeyOf(values) }));
+  const stored = assets.map((asset) => ({ ...marksOf(asset.id, asset), tags: tagsKeyOf(asset), asset }));
+  const unpaired = new Map(stored.map((marks) => [marks.id, marks]));
+
+  for (const { keyOf, accepts = () => true } of waysToMatch(rows, stored)) {
+    const candidatesByKey = groupBy(unpaired.values(), (marks) => keyOf(marks, false));
+    for (const row of rows) {
+      const key = !row.match && keyOf(row, true);
+      const candidates = (key && candidatesByKey.get(key)) || [];
+      const at = candidates.findIndex((candidate) => accepts(row, candidate));
+      if (at < 0) continue;
+      const [{ id, asset }] = candidates.splice(at, 1);
+      row.match = { asset };
+      unpaired.delete(id);
+    }
+  }
+
+  const takenIds = new Set(stored.map(({ id }) => id));
+  const twinsSoFar = new Map();
+  function matchByOrigin({ name, serial, beacon }) {
+    const origin = `${name}\n${serial}\n${beacon}`;
+    for (;;) {
+      twinsSoFar.set(origin, (twinsSoFar.get(origin) ?? 0) + 1);
+      const id = v5(`${origin}\n${twinsSoFar.get(origin)}`, ID_NAMESPACE);
+      if (!takenIds.has(id)) return { newId: id };
+      const editedAsset = unpaired.get(id)?.asset;
+      if (editedAsset) return { editedAsset };
+    }
+  }
+  return rows.map((row) => row.match ?? matchByOrigin(row));
+}
+
+/** What two rows share when they are one asset listed twice; null for a row with no serial number. */
+export function repeatKeyOf({ id, values }) {
+  const { name, serial } = marksOf(id, values);
+  return serial ? `${id}\n${name}\n${serial}` : null;
+}
