@@ -1,7 +1,7 @@
 import { memo, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { Marker } from 'react-native-maps';
-import { toCoordinate } from './conversions.js';
+import { toCoordinate } from './conversions';
 
 // A marker is a picture of its view. Taking it on every frame is costly, and taking it at once leaves it blank.
 const DRAWN_AFTER_MS = 400;

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { PixelRatio, Platform } from 'react-native';
 import { Circle, Polygon, Polyline } from 'react-native-maps';
-import { toCoordinate } from './conversions.js';
+import { toCoordinate } from './conversions';
 
 function GoogleShape({ shape: { kind, points, center, radiusM, stroke, strokeWidth, fill } }) {
   const line = { strokeColor: stroke, strokeWidth, tappable: false };

@@ -2,10 +2,10 @@ import { ZOOM } from '@picket/core';
 import { useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
-import { cameraOfRegion, toNativeCamera, toPoint } from './conversions.js';
-import GoogleMarker from './GoogleMarker.js';
-import GoogleShape from './GoogleShape.js';
-import { useOldestFirst } from './useOldestFirst.js';
+import { cameraOfRegion, toNativeCamera, toPoint } from './conversions';
+import GoogleMarker from './GoogleMarker';
+import GoogleShape from './GoogleShape';
+import { useOldestFirst } from './useOldestFirst';
 
 // Shops and stops would compete with the pins.
 const QUIET_STYLE = ['poi', 'transit'].map((featureType) => ({

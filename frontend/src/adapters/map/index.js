@@ -1,4 +1,5 @@
-import GoogleSurface from './GoogleSurface.js';
+import { Platform } from 'react-native';
+import GoogleSurface from './GoogleSurface';
 
 /**
  * The map is a thin surface: fitting, clustering and drawing are done above it, in components/map.
@@ -11,5 +12,10 @@ import GoogleSurface from './GoogleSurface.js';
  * It calls `onLoad()`, `onTap(point)`, `onMoveStart()` and `onMoveEnd(camera)`. Its ref has `moveTo(camera)`.
  *
  * `available` is false in a build without a Maps key, where mounting the map can crash Android.
+ * `survivesCovering` is false on Android, whose map loses track of its markers when another screen covers it.
  */
-export const createMap = ({ available }) => ({ available, Surface: GoogleSurface });
+export const createMap = ({ available }) => ({
+  available,
+  survivesCovering: Platform.OS !== 'android',
+  Surface: GoogleSurface,
+});

@@ -1,0 +1,43 @@
+import { isDeepStrictEqual } from 'node:util';
+import { formatNumber, LIMITS, SITE_DEFAULTS, siteSchema } from '@picket/core';
+import { stageCatalogChange } from '../db/catalogVersion.js';
+import { blocked, notFound } from '../errors.js';
+import { validate } from '../middleware/validate.js';
+
+async function requireRoomForSite(org, transaction) {
+  const { count } = (await transaction.get(org.sites.count())).data();
+  if (count < LIMITS.sitesPerOrganization) return;
+  throw blocked(`An organization can have at most ${formatNumber(LIMITS.sitesPerOrganization)} sites`);
+}
+
+export async function saveSite(ctx, { id, draftId, ...edits }) {
+  const { db, org } = ctx;
+  const ref = org.sites.doc(id ?? draftId ?? org.sites.doc().id);
+
+  await db.runTransaction(async (transaction) => {
+    const stored = (await transaction.get(ref)).data();
+    if (id && !stored) throw notFound('This site has been deleted');
+    const site = validate(siteSchema, { ...SITE_DEFAULTS, ...stored, ...edits });
+    const changed = (field) => !isDeepStrictEqual(site[field], stored?.[field]);
+    if (!Object.keys(site).some(changed)) return;
+
+    if (stored) {
+      transaction.update(ref, site);
+    } else {
+      await requireRoomForSite(org, transaction);
+      transaction.create(ref, { ...site, id: ref.id, orgId: org.id, lastReportAt: null });
+    }
+    stageCatalogChange(transaction, org);
+  });
+
+  return { id: ref.id };
+}
+
+/** Deleting a site that is already gone succeeds, so that a retry is safe. Its alerts and movements stay. */
+export async function deleteSite(ctx, { id }) {
+  const ref = ctx.org.sites.doc(id);
+  if (!(await ref.get()).exists) return;
+  const batch = ctx.db.batch().delete(ref);
+  stageCatalogChange(batch, ctx.org);
+  await batch.commit();
+}
