@@ -1,10 +1,18 @@
-import { deviceCredentialsSchema, deviceIdSchema, pushTokenSchema, registerDeviceSchema } from '@picket/core';
+import {
+  checkInSchema,
+  deviceCredentialsSchema,
+  deviceIdSchema,
+  pushTokenSchema,
+  registerDeviceSchema,
+} from '@picket/core';
+import { checkInDevice } from '../services/checkIns.js';
 import { registerDevice, revokeDevice, rotateDevice, signOutDevice } from '../services/devices.js';
 import { savePushToken } from '../services/pushTokens.js';
 
 export const deviceRoutes = {
   registerDevice: { access: 'staff', schema: registerDeviceSchema, run: registerDevice },
   savePushToken: { access: 'staff', schema: pushTokenSchema, run: savePushToken },
+  checkInDevice: { access: 'anyone', schema: checkInSchema, run: checkInDevice },
   signOutDevice: { access: 'anyone', schema: deviceCredentialsSchema, run: signOutDevice },
   rotateDevice: { access: 'admin', schema: deviceIdSchema, run: rotateDevice },
   revokeDevice: { access: 'admin', schema: deviceIdSchema, run: revokeDevice },

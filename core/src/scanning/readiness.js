@@ -23,6 +23,9 @@ export function hindrancesOf(phone, now) {
   return HINDRANCES.filter((hindrance) => HINDRANCE_TESTS[hindrance](phone, now));
 }
 
-/** Without background location a phone still scans while the app is open, and it needs no notifications. */
+/**
+ * False for what stops only background scanning. That needs notifications too, so that a phone never uses
+ * its position from a pocket without being able to say so.
+ */
 export const stopsScanning = (hindrance) =>
   !['background_denied', 'notifications_denied'].includes(hindrance);

@@ -1,7 +1,7 @@
 import { hasRole } from '@picket/core';
 import { createContext, use, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { useAdapters, useFirebase } from './RuntimeContext';
+import { useAdapters, useFirebase, useScanner } from './RuntimeContext';
 import { createSessionStore } from './sessionStore';
 
 export const SessionContext = createContext(null);
@@ -18,7 +18,8 @@ export const useHasRole = (leastRole) => hasRole(useMember(), leastRole);
 export function SessionProvider({ children }) {
   const firebase = useFirebase();
   const adapters = useAdapters();
-  const [store] = useState(() => createSessionStore(firebase, adapters));
+  const scanner = useScanner();
+  const [store] = useState(() => createSessionStore(firebase, adapters, scanner));
   useEffect(() => store.getState().start(), [store]);
   return <SessionContext value={store}>{children}</SessionContext>;
 }

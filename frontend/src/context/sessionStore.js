@@ -1,22 +1,48 @@
 import { createStore } from 'zustand/vanilla';
 import { endSession, watchMembership, watchUser } from '../api/session';
-import { clearUserData, phoneKey, readStored, writeStored } from '../utils/storedData';
+import { follow } from '../utils/follow';
+import { forgetSession, recallSession, rememberSession } from '../utils/storedSession';
 
-const SESSION_KEY = phoneKey('session');
 const NOBODY = { user: null, member: null, organization: null, error: null };
+
+/** Keeps the scanner working for whoever is signed in. Gives the function that stops that. */
+function directScanner(session, scanner) {
+  const stops = [
+    follow(
+      session,
+      ({ phase, member }) => ({
+        gone: phase === 'signedOut' || phase === 'noMembership',
+        userId: member?.userId,
+        orgId: member?.orgId,
+      }),
+      ({ gone, ...identity }) => {
+        if (gone) scanner.signOut().catch(console.error);
+        else if (identity.userId) scanner.signIn(identity).catch(console.error);
+      },
+    ),
+    follow(
+      session,
+      ({ organization }) => organization?.catalogVersion,
+      (catalogVersion) => catalogVersion && scanner.noteCatalogVersion(catalogVersion),
+    ),
+    follow(
+      scanner.store,
+      ({ revoked }) => revoked,
+      (revoked) => session.setState({ revoked }),
+    ),
+  ];
+  return () => stops.forEach((stop) => stop());
+}
 
 /**
  * Who is using the app. `phase` is 'starting', 'signedOut', 'checking', 'failed', 'noMembership' or 'member'.
  * The last membership is remembered, so that a cold start with no network opens at once.
  */
-export function createSessionStore(firebase, { storage }) {
+export function createSessionStore(firebase, { storage }, scanner) {
   let stopMembership = () => {};
 
-  return createStore((set, get) => {
-    async function forget(user) {
-      await storage.removeItem(SESSION_KEY);
-      if (user) await clearUserData(storage, user.id);
-    }
+  return createStore((set, get, session) => {
+    const forget = (user) => forgetSession(storage, user?.id).catch(console.error);
 
     function onMembership({ member, organization, offline }) {
       const { user, phase } = get();
@@ -24,26 +50,26 @@ export function createSessionStore(firebase, { storage }) {
         if (phase === 'checking') set({ phase: 'failed' });
       } else if (member) {
         set({ phase: 'member', member, organization, error: null });
-        writeStored(storage, SESSION_KEY, { user, member, organization }).catch(console.error);
+        rememberSession(storage, { user, member, organization }).catch(console.error);
       } else {
         set({ ...NOBODY, user, phase: 'noMembership' });
-        forget(user).catch(console.error);
+        forget(user);
       }
     }
 
     function onMembershipError(error) {
       // The rules refuse a user their own record only when an admin has revoked this sign-in.
-      if (error.code === 'permission-denied') get().signOut({ revoked: true }).catch(console.error);
+      if (error.code === 'permission-denied') scanner.obeyRevocation().catch(console.error);
       else set({ phase: 'failed', error });
     }
 
     function onUser(user) {
       const before = get();
       stopMembership();
-      if (before.user?.id !== user?.id) forget(before.user).catch(console.error);
+      if (before.user?.id !== user?.id) forget(before.user);
       if (!user) return set({ ...NOBODY, phase: 'signedOut' });
       if (before.user?.id !== user.id || before.phase !== 'member')
-        set({ ...NOBODY, user, phase: 'checking', revoked: false });
+        set({ ...NOBODY, user, phase: 'checking' });
       stopMembership = watchMembership(firebase, user.id, onMembership, onMembershipError);
       return undefined;
     }
@@ -54,21 +80,23 @@ export function createSessionStore(firebase, { storage }) {
       revoked: false,
 
       start() {
-        const watching = readStored(storage, SESSION_KEY)
+        const stopDirecting = directScanner(session, scanner);
+        const watching = recallSession(storage)
           .then((remembered) => remembered && set({ ...remembered, phase: 'member' }))
           .catch(console.error)
           .then(() => watchUser(firebase, onUser));
         return () => {
           watching.then((stopUser) => stopUser());
           stopMembership();
+          stopDirecting();
         };
       },
 
       retry: () => onUser(get().user),
 
-      async signOut({ revoked = false } = {}) {
+      async signOut() {
         stopMembership();
-        set({ revoked });
+        await scanner.signOut();
         await endSession(firebase);
       },
     };

@@ -1,0 +1,30 @@
+import { MINUTE_MS, packBeaconList } from '@picket/core';
+import { Timestamp } from 'firebase-admin/firestore';
+import { readBeaconLinks } from '../db/beaconIndex.js';
+import { authenticateDevice } from './devices.js';
+
+function healthChange({ now }, stored, { hindrance, scannedAgoMs, appVersion }) {
+  const scannedAt = scannedAgoMs == null ? 0 : now - scannedAgoMs;
+  const scannedSince = scannedAt > (stored.lastScanAt?.toMillis() ?? 0) + MINUTE_MS;
+  return {
+    ...(scannedSince && { lastScanAt: Timestamp.fromMillis(scannedAt) }),
+    ...(hindrance !== undefined && hindrance !== stored.hindrance && { hindrance }),
+    ...(appVersion && appVersion !== stored.appVersion && { appVersion }),
+  };
+}
+
+/**
+ * A phone says how its scanning is going, with no position, and learns which beacons to keep. The list
+ * holds no names, so staff phones get all of it. It is left out when the phone's copy is current.
+ */
+export async function checkInDevice(ctx, input) {
+  const { org, device } = await authenticateDevice(ctx, input);
+  const [organization, stored] = await ctx.db.getAll(org.doc, org.devices.doc(device.id));
+
+  const change = healthChange(ctx, stored.data(), input);
+  if (Object.keys(change).length > 0) await stored.ref.update(change);
+
+  const catalogVersion = organization.get('catalogVersion');
+  if (catalogVersion === input.catalogVersion) return { catalogVersion, beacons: null };
+  return { catalogVersion, beacons: packBeaconList((await readBeaconLinks(org)).keys()) };
+}

@@ -1,0 +1,79 @@
+import {
+  beaconFields,
+  beaconKey,
+  decodeIBeacon,
+  FIX_LIFETIME_MS,
+  hasMoved,
+  isUsableFix,
+  SCAN_WINDOW_MS,
+  stampHearing,
+} from '@picket/core';
+import { newId } from '../utils/ids';
+
+// Long enough that the oldest fix a scan may use still has a neighbour to tell the phone's speed.
+const FIXES_KEPT_MS = 3 * FIX_LIFETIME_MS;
+
+/** Gathers the organization's beacons and the phone's fixes, and turns them into one sighting per beacon. */
+export function createReceiver({ device, location }, { isLinked, onFault }) {
+  let fixes = [];
+  let hearings = new Map();
+  let before = { hearings: new Map(), fix: undefined };
+
+  function addFix(fix) {
+    if (!isUsableFix(fix)) return;
+    const now = Date.now();
+    fixes = [...fixes, fix]
+      .filter(({ at }) => Math.abs(now - at) < FIXES_KEPT_MS)
+      .sort((a, b) => a.at - b.at);
+  }
+
+  /** A phone at rest gets few fixes unasked, and it only needs one when there is something to report. */
+  function askForFix(now) {
+    if (fixes.length === 0 || now - fixes.at(-1).at > SCAN_WINDOW_MS) {
+      location.current().then(addFix, (error) => onFault('location', error));
+    }
+  }
+
+  function startHearing(beacon, key, now) {
+    const earlier = before.hearings.get(key);
+    const unbroken = earlier && now - earlier.lastHeardAt <= SCAN_WINDOW_MS;
+    const hearing = { beacon, inRangeSince: unbroken ? earlier.inRangeSince : now, firstHeardAt: now };
+    if (hearings.size === 0) askForFix(now);
+    return { ...hearing, readings: 0, rssiSum: 0 };
+  }
+
+  function sightingOf(hearing) {
+    const stamp = stampHearing(hearing, fixes);
+    if (!stamp) return [];
+    const rssi = Math.round(hearing.rssiSum / hearing.readings);
+    return { id: newId(device), ...beaconFields(hearing.beacon), ...stamp, rssi };
+  }
+
+  return {
+    addFix,
+
+    hear({ manufacturerData, rssi }) {
+      const beacon = decodeIBeacon(manufacturerData);
+      if (!beacon || !isLinked(beacon)) return;
+      const key = beaconKey(beacon);
+      const now = Date.now();
+      const hearing = hearings.get(key) ?? startHearing(beacon, key, now);
+      const { readings, rssiSum } = hearing;
+      hearings.set(key, { ...hearing, lastHeardAt: now, readings: readings + 1, rssiSum: rssiSum + rssi });
+    },
+
+    /** Whether this scan has beacons to place after a silence, or somewhere else than the last scan did. */
+    hasNews() {
+      if (hearings.size === 0 || fixes.length === 0) return false;
+      return before.hearings.size === 0 || !before.fix || hasMoved(before.fix, fixes.at(-1));
+    },
+
+    /** Ends a scan. `heard` is more than the number of `sightings` when good fixes were lacking. */
+    take() {
+      const scan = { heard: hearings.size, sightings: [...hearings.values()].flatMap(sightingOf) };
+      before = { hearings, fix: fixes.at(-1) };
+      hearings = new Map();
+      return scan;
+    },
+  };
+}

@@ -1,0 +1,88 @@
+import { SCAN_WINDOW_MS, SECOND_MS } from '@picket/core';
+import { createReceiver } from './receiver';
+
+// A scan with news ends early, once the other beacons have had time to be heard. A long drive stops being news.
+const HURRY = { afterMs: 2 * SECOND_MS, scansInARow: 6 };
+
+/**
+ * Scans, one after another while the app is open and one at a time in the background. Each ends in
+ * `onScan({ heard, sightings, faults })`. `beaconList()` gives the organization's beacons as they are now.
+ */
+export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
+  const { radio, location } = adapters;
+  let scan = null;
+  let stops = [];
+  let faults = {};
+  let continuous = false;
+  let scansWithNews = 0;
+
+  const onFault = (kind, error) => {
+    faults[kind] = error;
+  };
+  const receiver = createReceiver(adapters, { isLinked: (beacon) => beaconList().has(beacon), onFault });
+
+  function addFix(fix) {
+    receiver.addFix(fix);
+    onFix(fix);
+  }
+
+  function onAdvertisement(advertisement) {
+    if (!scan) return;
+    receiver.hear(advertisement);
+    if (!continuous || scan.hasNews || !receiver.hasNews()) return;
+    scan.hasNews = true;
+    if (scansWithNews < HURRY.scansInARow) scan.timers.push(setTimeout(endScan, HURRY.afterMs));
+  }
+
+  function startListening() {
+    const { uuids } = beaconList();
+    stops = [radio.listen({ uuids, onAdvertisement, onError: (error) => onFault('radio', error) })];
+    // In the background, fixes come with each run.
+    if (continuous) stops.push(location.watch(addFix, (error) => onFault('location', error)));
+  }
+
+  function startScan(lengthMs) {
+    const next = { timers: [setTimeout(endScan, lengthMs)], hasNews: false };
+    next.stored = new Promise((resolve) => (next.resolve = resolve));
+    scan = next;
+    if (stops.length === 0) startListening();
+  }
+
+  function endScan() {
+    const { timers, hasNews, resolve } = scan;
+    const result = { ...receiver.take(), faults };
+    timers.forEach(clearTimeout);
+    scansWithNews = hasNews ? scansWithNews + 1 : 0;
+    scan = null;
+    faults = {};
+    // After a fault the radio and the receiver are started afresh.
+    if (!continuous || Object.keys(result.faults).length > 0) stops.splice(0).forEach((stop) => stop());
+    if (continuous) startScan(SCAN_WINDOW_MS);
+    resolve(onScan(result));
+  }
+
+  /** Ends the scan under way, and resolves when what it heard is stored. */
+  function stop() {
+    continuous = false;
+    const stored = scan?.stored;
+    if (scan) endScan();
+    return stored;
+  }
+
+  return {
+    addFix,
+    stop,
+
+    scanContinuously() {
+      stop();
+      continuous = true;
+      startScan(SCAN_WINDOW_MS);
+    },
+
+    /** Joins the scan under way or starts one, and resolves when what it heard is stored. */
+    scanOnce(lengthMs) {
+      if (!scan) startScan(lengthMs);
+      return scan.stored;
+    },
+  };
+}
