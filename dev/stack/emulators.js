@@ -36,6 +36,7 @@ export function startEmulators({ functionsSource = 'dev/functions' } = {}) {
   const home = offlineCliHome();
 
   const emulators = startProcess({
+    name: 'The Firebase emulators',
     command: 'firebase',
     args: [
       'emulators:start',

@@ -4,6 +4,7 @@ import { createWriteStream } from 'node:fs';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { fileURLToPath } from 'node:url';
+import { StartError } from './checks.js';
 
 export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
 
@@ -11,7 +12,7 @@ export const ROOT = fileURLToPath(new URL('../..', import.meta.url));
  * Starts a long-running program with its output in `logName`. `ready` resolves when it prints a line that
  * matches `readyLine`. It leads its own process group, so Ctrl-C reaches it once, through `stop`.
  */
-export function startProcess({ command, args, cwd = ROOT, env, readyLine, logName }) {
+export function startProcess({ name, command, args, cwd = ROOT, env, readyLine, logName }) {
   const child = spawn(command, args, {
     cwd,
     env: { ...process.env, ...env },
@@ -28,7 +29,7 @@ export function startProcess({ command, args, cwd = ROOT, env, readyLine, logNam
         if (readyLine.test(line)) resolve();
       });
     }
-    exited.then(() => reject(new Error(`${command} stopped while starting. See ${logName}.`)), reject);
+    exited.then(() => reject(new StartError(`${name} stopped while starting. See ${logName}.`)), reject);
   });
 
   async function stop() {
@@ -36,5 +37,5 @@ export function startProcess({ command, args, cwd = ROOT, env, readyLine, logNam
     await exited;
   }
 
-  return { ready, exited, stop };
+  return { name, logName, ready, exited, stop };
 }

@@ -3,7 +3,7 @@ import { MINUTE_MS } from '@picket/core';
 
 /** The Functions emulator never fires a schedule, so this process runs each one at its own interval. */
 export function startScheduler(services) {
-  const run = async (name, now = Date.now()) => schedules[name].run({ ...services, now });
+  const run = async (name) => schedules[name].run({ ...services, now: Date.now() });
 
   const timers = Object.entries(schedules).map(([name, { everyMinutes }]) =>
     setInterval(

@@ -1,0 +1,38 @@
+import { createPhone } from '../standIns/phone.js';
+
+const STORAGE_KEY = 'simulated-phone';
+
+const OUTLIVES_THE_APP = [
+  'pushToken',
+  'secrets',
+  'permissions',
+  'answers',
+  'position',
+  'beacons',
+  'bluetooth',
+  'airplane',
+  'gpsNoise',
+  'mapFails',
+  'pushes',
+  'lastPushAt',
+];
+
+/** Reloading the page restarts the app, and leaves the phone as it was. `preset` describes a new phone. */
+export function restorePhone(preset) {
+  const phone = createPhone({ ...preset, ...JSON.parse(localStorage.getItem(STORAGE_KEY)) });
+  function save(state) {
+    const kept = Object.fromEntries(OUTLIVES_THE_APP.map((key) => [key, state[key]]));
+    localStorage.setItem(STORAGE_KEY, JSON.stringify(kept));
+  }
+  save(phone.getState());
+  phone.subscribe(save);
+  return phone;
+}
+
+/** `?push=<data as JSON>` or `?link=<url>` starts the app as a tap on that push or link would. */
+export function launchFromAddress(phone) {
+  const query = new URLSearchParams(window.location.search);
+  if (query.has('push')) phone.openPush({ data: JSON.parse(query.get('push')) });
+  if (query.has('link')) phone.openLink(query.get('link'));
+  window.history.replaceState(null, '', window.location.pathname);
+}
