@@ -4,12 +4,13 @@ import { statusAt } from '../tracking/index.js';
 import { perRecord } from './perRecord.js';
 import { homeSiteIdOf, silenceOf } from './whereabouts.js';
 
-export const NO_FILTERS = { search: '', status: null, concern: null, tagIds: [], siteIds: [] };
+export const NO_FILTERS = { search: '', status: null, concern: null, tagId: null, siteId: null };
 
 /** Reasons, other than its status, to look at an asset. */
 const CONCERNS = {
   missing: (asset) => asset.missingSince != null,
-  unheard: (asset, world) => silenceOf(asset, world) === 'unheard',
+  unheard: (asset, { sitesById, now }) =>
+    silenceOf(asset, sitesById.get(homeSiteIdOf(asset)), now) === 'unheard',
   noBeacon: (asset) => asset.beaconUuid == null,
 };
 
@@ -30,19 +31,19 @@ function searchTest(search) {
 }
 
 /** The assets that pass every filter, in their given order. `world` is `{ sitesById, now }`. */
-export function filterAssets(assets, { search, status, concern, tagIds, siteIds }, world) {
+export function filterAssets(assets, { search, status, concern, tagId, siteId }, world) {
   const tests = [
     status && ((asset) => statusAt(asset, world.now) === status),
     concern && ((asset) => CONCERNS[concern](asset, world)),
-    tagIds.length > 0 && ((asset) => asset.tagIds.some((tagId) => tagIds.includes(tagId))),
-    siteIds.length > 0 && ((asset) => siteIds.includes(homeSiteIdOf(asset))),
+    tagId && ((asset) => asset.tagIds.includes(tagId)),
+    siteId && ((asset) => homeSiteIdOf(asset) === siteId),
     search.trim() && searchTest(search),
   ].filter(Boolean);
   return tests.length === 0 ? assets : assets.filter((asset) => tests.every((passes) => passes(asset)));
 }
 
-export function hasFilters({ search, status, concern, tagIds, siteIds }) {
-  return Boolean(search.trim() || status || concern || tagIds.length || siteIds.length);
+export function hasFilters({ search, status, concern, tagId, siteId }) {
+  return Boolean(search.trim() || status || concern || tagId || siteId);
 }
 
 export function countByStatus(assets, now) {

@@ -12,15 +12,21 @@ const nameKeyOf = perRecord(
 );
 
 const RANKS = {
-  name: () => 0,
   lastSeen: (asset) => -(asset.lastSeenAt ?? 0),
   status: (asset, now) => (asset.missingSince ? -1 : MOST_URGENT_FIRST.indexOf(statusAt(asset, now))),
 };
 
+function sortByRank(records, rankOf) {
+  return records
+    .map((record) => ({ record, rank: rankOf(record), key: nameKeyOf(record) }))
+    .sort((a, b) => a.rank - b.rank || Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ record }) => record);
+}
+
+/** A sorted copy of any named records. */
+export const sortByName = (records) => sortByRank(records, () => 0);
+
 /** A sorted copy, by 'name', 'lastSeen' (newest first) or 'status' (most urgent first). Names break ties. */
-export function sortAssets(assets, order = 'name', now) {
-  return assets
-    .map((asset) => ({ asset, rank: RANKS[order](asset, now), key: nameKeyOf(asset) }))
-    .sort((a, b) => a.rank - b.rank || (a.key < b.key ? -1 : 1))
-    .map(({ asset }) => asset);
+export function sortAssets(assets, order, now) {
+  return order === 'name' ? sortByName(assets) : sortByRank(assets, (asset) => RANKS[order](asset, now));
 }

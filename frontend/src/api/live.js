@@ -1,5 +1,17 @@
-import { chunk, seesEverything } from '@picket/core';
-import { collection, doc, onSnapshot, query, Timestamp, where } from 'firebase/firestore';
+import { chunk, SECOND_MS, seesEverything } from '@picket/core';
+import {
+  collection,
+  disableNetwork,
+  doc,
+  enableNetwork,
+  onSnapshot,
+  query,
+  Timestamp,
+  where,
+} from 'firebase/firestore';
+
+// Firestore answers from its memory before it asks the server, which for a moment looks like being offline.
+export const OFFLINE_AFTER_MS = 2 * SECOND_MS;
 
 const TAGS_PER_QUERY = 30;
 const WITH_CONNECTION_STATE = { includeMetadataChanges: true };
@@ -39,13 +51,14 @@ export function watchDocument(ref, onUpdate, onError) {
  * Reports `{ items, offline }` for the union of some queries, in no set order. An unchanged record stays
  * the same object. Items are absent while offline, since what Firestore gives then may be partial.
  */
-export function watchQueries(queries, onUpdate, onError) {
+export function watchQueries(queries, onUpdate, onError, read = toRecord) {
   const results = queries.map(() => ({ records: new Map(), answered: false, offline: false }));
 
   function report() {
     if (results.some((result) => result.offline)) onUpdate({ offline: true });
     else if (results.every((result) => result.answered)) {
-      const union = new Map(results.flatMap((result) => [...result.records]));
+      const union =
+        results.length === 1 ? results[0].records : new Map(results.flatMap(({ records }) => [...records]));
       onUpdate({ items: [...union.values()], offline: false });
     }
   }
@@ -55,7 +68,7 @@ export function watchQueries(queries, onUpdate, onError) {
     const apply = (snapshot) => {
       for (const change of snapshot.docChanges()) {
         if (change.type === 'removed') result.records.delete(change.doc.id);
-        else result.records.set(change.doc.id, toRecord(change.doc));
+        else result.records.set(change.doc.id, read(change.doc));
       }
       Object.assign(result, { answered: true, offline: snapshot.metadata.fromCache });
       report();
@@ -66,3 +79,6 @@ export function watchQueries(queries, onUpdate, onError) {
   if (queries.length === 0) report();
   return () => stops.forEach((stop) => stop());
 }
+
+/** Makes every listener ask the server now. Left alone, Firestore waits up to a minute between tries. */
+export const reconnect = ({ db }) => Promise.all([disableNetwork(db), enableNetwork(db)]);

@@ -1,32 +1,30 @@
-import { createContext, use, useCallback, useMemo } from 'react';
-import { orgCollection, visibleQueries, watchQueries } from '../api/live';
-import { useLive } from '../hooks/useLive';
+import { createContext, use, useEffect, useEffectEvent, useState } from 'react';
+import { seesEverything } from '@picket/core';
+import { useStore } from 'zustand';
+import { createOrgData } from '../sync/orgData';
+import { useAdapters, useFirebase } from './RuntimeContext';
 import { useMember } from './SessionContext';
 
 const OrgDataContext = createContext(null);
-const NO_ITEMS = [];
 
-export const useAssets = () => use(OrgDataContext).assets;
-export const useSites = () => use(OrgDataContext).sites;
-export const useTags = () => use(OrgDataContext).tags;
-
-function useOrgList(name) {
-  const member = useMember();
-  const watch = useCallback(
-    (firebase, ...handlers) => {
-      const all = orgCollection(firebase, member.orgId, name);
-      return watchQueries(name === 'assets' ? visibleQueries(all, member) : [all], ...handlers);
-    },
-    [member, name],
-  );
-  const live = useLive(watch);
-  return useMemo(() => {
-    const items = [...(live.items ?? NO_ITEMS)].sort((a, b) => a.name.localeCompare(b.name));
-    return { ...live, items, byId: new Map(items.map((item) => [item.id, item])) };
-  }, [live]);
-}
+/**
+ * Each gives `{ items, byId, phase, syncing, offline, syncedAt, error, retry }`, with items in name order.
+ * With `select`, it gives that part and renders only when the part changes.
+ */
+export const useAssets = (select) => useStore(use(OrgDataContext).assets, select);
+export const useSites = (select) => useStore(use(OrgDataContext).sites, select);
+export const useTags = (select) => useStore(use(OrgDataContext).tags, select);
 
 export function OrgDataProvider({ children }) {
-  const lists = { assets: useOrgList('assets'), sites: useOrgList('sites'), tags: useOrgList('tags') };
-  return <OrgDataContext value={lists}>{children}</OrgDataContext>;
+  const firebase = useFirebase();
+  const adapters = useAdapters();
+  const member = useMember();
+  const [orgData] = useState(() => createOrgData(firebase, adapters, member));
+
+  // A listener keeps running after its user loses a tag, so it starts again whenever their sight changes.
+  const sight = seesEverything(member) || member.tagIds.join();
+  const follow = useEffectEvent(() => orgData.follow(member));
+  useEffect(() => follow(), [sight]);
+
+  return <OrgDataContext value={orgData.stores}>{children}</OrgDataContext>;
 }

@@ -1,10 +1,8 @@
-import { SECOND_MS } from '@picket/core';
 import { useEffect, useMemo, useReducer, useState } from 'react';
+import { OFFLINE_AFTER_MS } from '../api/live';
 import { useFirebase } from '../context/RuntimeContext';
 
 const LOADING = { phase: 'loading', offline: false, error: null };
-// Firestore answers from its memory before it asks the server, which for a moment looks like being offline.
-const OFFLINE_AFTER_MS = 2 * SECOND_MS;
 
 /**
  * Follows a listener: `watch(firebase, onUpdate, onError)`, memoized by the caller, returns its stop function.

@@ -15,6 +15,7 @@ export { default as Mark } from './Mark';
 export { default as OptionSheet } from './OptionSheet';
 export { default as Page } from './Page';
 export { default as Panel } from './Panel';
+export { default as PickerChip } from './PickerChip';
 export { default as Pill } from './Pill';
 export { default as ProgressBar } from './ProgressBar';
 export { default as Rise } from './Rise';

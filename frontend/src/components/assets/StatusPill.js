@@ -1,0 +1,6 @@
+import { useStatusLook } from '../../hooks/useStatusLook';
+import { Pill } from '../ui';
+
+export default function StatusPill({ asset, style }) {
+  return <Pill {...useStatusLook(asset)} style={style} />;
+}

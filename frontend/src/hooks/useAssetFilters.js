@@ -1,0 +1,53 @@
+import {
+  countByStatus,
+  filterAssets,
+  hasFilters,
+  lastTurnToUnknown,
+  NO_FILTERS,
+  sortAssets,
+} from '@picket/core';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useAssets, useSites, useTags } from '../context/OrgDataContext';
+import { useNow } from './useNow';
+
+/**
+ * The visible assets under one screen's filters. `shown` passes them all; `counts` are by status under all
+ * but the status filter, so that each count is what choosing it would show.
+ */
+export function useAssetFilters(order = 'name') {
+  const assets = useAssets(({ items }) => items);
+  const sitesById = useSites(({ byId }) => byId);
+  const tagsById = useTags(({ byId }) => byId);
+  const now = useNow((time) => lastTurnToUnknown(assets, time));
+  const [chosen, setChosen] = useState(NO_FILTERS);
+
+  // A deleted tag or site has no chip left to switch it off with.
+  const tagId = tagsById.has(chosen.tagId) ? chosen.tagId : null;
+  const siteId = sitesById.has(chosen.siteId) ? chosen.siteId : null;
+  const search = useDeferredValue(chosen.search);
+  const { status, concern } = chosen;
+  const filters = { ...chosen, tagId, siteId };
+
+  const world = useMemo(() => ({ sitesById, now }), [sitesById, now]);
+  const sorted = useMemo(
+    () => (order === 'name' ? assets : sortAssets(assets, order, now)),
+    [assets, order, now],
+  );
+  const ofAnyStatus = useMemo(
+    () => filterAssets(sorted, { search, concern, tagId, siteId }, world),
+    [sorted, search, concern, tagId, siteId, world],
+  );
+
+  return {
+    filters,
+    world,
+    isFiltered: hasFilters(filters),
+    shown: useMemo(
+      () => filterAssets(ofAnyStatus, { ...NO_FILTERS, status }, world),
+      [ofAnyStatus, status, world],
+    ),
+    counts: useMemo(() => countByStatus(ofAnyStatus, now), [ofAnyStatus, now]),
+    change: useCallback((change) => setChosen((before) => ({ ...before, ...change })), []),
+    clear: useCallback(() => setChosen(NO_FILTERS), []),
+  };
+}
