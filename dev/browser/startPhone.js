@@ -1,4 +1,5 @@
 import App from '@picket/frontend/App.js';
+import { createScanner } from '@picket/frontend/src/scanning/index.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStandIns } from '../standIns/index.js';
 import { obeyAirplaneMode } from './airplaneMode.js';
@@ -15,9 +16,10 @@ export function startPhone() {
   deliverPushes(phone);
 
   const adapters = createStandIns(phone, { storage: AsyncStorage });
+  const scanner = createScanner({ firebase, adapters });
   globalThis.picketPhone = phone;
 
   return function Phone() {
-    return <App firebase={firebase} adapters={adapters} />;
+    return <App firebase={firebase} adapters={adapters} scanner={scanner} />;
   };
 }
