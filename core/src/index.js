@@ -4,6 +4,7 @@ export * from './text.js';
 export * from './access/admins.js';
 export * from './access/joinCodes.js';
 export * from './access/roles.js';
+export * from './access/tagUse.js';
 export * from './access/visibility.js';
 export * from './alerts/index.js';
 export * from './assets/index.js';

@@ -1,9 +1,9 @@
-import { createHash } from 'node:crypto';
 import { SECOND_MS } from '@picket/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
 import { joinGuessesIn } from '../db/refs.js';
 import { sweep } from '../db/sweep.js';
+import { digest } from '../digest.js';
 import { refusal } from '../errors.js';
 
 // Only wrong codes count, and they are soon forgiven, so a whole crew can join from one network.
@@ -20,7 +20,7 @@ function networkOf(request) {
 
 /** Refuses a network that has tried too many wrong codes. Gives the function that counts one more. */
 export async function allowGuess({ db, now, request, log }) {
-  const ref = joinGuessesIn(db).doc(createHash('sha256').update(networkOf(request)).digest('hex'));
+  const ref = joinGuessesIn(db).doc(digest(networkOf(request)));
   const owedMs = (record) => Math.max(0, (record.get('forgivenAt') ?? 0) - now);
   const owed = owedMs(await ref.get());
 

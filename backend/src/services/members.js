@@ -56,7 +56,7 @@ export async function updateMember(ctx, { userId, role, tagIds }) {
     const member = await requireMember(ctx, transaction, userId);
     const change = { role: role ?? member.role, tagIds: tagIds ?? member.tagIds };
     if (change.role !== 'admin' && (await isLastAdmin(ctx, transaction, member))) {
-      throw blocked(NEEDS_AN_ADMIN, { field: 'role' });
+      throw blocked(NEEDS_AN_ADMIN);
     }
     await requireStillAdmin(ctx, transaction);
     await requireTags(ctx, tagIds ?? [], transaction);

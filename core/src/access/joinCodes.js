@@ -1,6 +1,7 @@
 export const JOIN_CODE_ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ23456789';
 export const JOIN_CODE_LENGTH = 8;
 export const BAD_JOIN_CODE = 'Code invalid or expired';
+export const JOINING_STEPS = 'Open Picket on your phone, choose “Join with code” and enter:';
 
 // Chat apps turn hyphens into other dashes, and pasted text can carry zero-width spaces.
 const DECORATION = /[\s\-\u2010-\u2015\u2212\u200b]/g;

@@ -24,7 +24,7 @@ export default function AppNavigator() {
   const { phase, member, organization } = useSession();
   const colors = useColors();
   const theme = useMemo(() => navigationTheme(colors), [colors]);
-  if (phase !== 'member') return <GuestFlow />;
+  if (phase !== 'member') return <GuestFlow theme={theme} />;
   return (
     <NavigationContainer
       key={`${member.orgId}/${member.userId}`}

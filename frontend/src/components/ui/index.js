@@ -31,4 +31,5 @@ export { default as SwitchRow } from './SwitchRow';
 export { default as TextField } from './TextField';
 export { default as TitleBar } from './TitleBar';
 export { default as Touchable } from './Touchable';
+export { default as WhenLoaded } from './WhenLoaded';
 export { default as Words } from './Words';

@@ -1,56 +1,36 @@
-import { z } from 'zod';
+import { signInSchema } from '@picket/core';
 import { startSession } from '../../api/session';
-import { Banner, FormField, Mark, Page, SaveBar, Stack, Words } from '../../components/ui';
+import { EMAIL_FIELD, PASSWORD_FIELD, thenFocus, thenSubmit } from '../../components/auth/fieldKinds';
+import WelcomePage from '../../components/auth/WelcomePage';
+import { ActionButton, Banner, FormField, SaveBar, Stack } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
-const schema = z.object({
-  email: z.string().trim().pipe(z.email('Enter a valid email address')),
-  password: z.string().min(1, 'Enter your password'),
-});
-
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   const revoked = useSession((session) => session.revoked);
   const form = useSaveForm({
-    schema,
+    schema: signInSchema,
     defaults: { email: '', password: '' },
     save: startSession,
     failureMessage: "Couldn't sign in. Check your connection and try again.",
   });
+  const open = (screen) => navigation.navigate(screen, { email: form.getValues('email') });
   return (
-    <Page scroll>
-      <Stack grow gap="lg" justify="center">
-        <Stack align="center" gap="sm">
-          <Mark size={72} />
-          <Words role="heading" variant="hero">
-            Picket
-          </Words>
-        </Stack>
-        {revoked && (
-          <Banner
-            tone="warn"
-            title="Device signed out"
-            message="An administrator signed this phone out. Sign in to use it again."
-          />
-        )}
-        <FormField
-          form={form}
-          name="email"
-          label="Email"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
+    <WelcomePage title="Picket" message="Know the moment equipment leaves your site.">
+      {revoked && (
+        <Banner
+          tone="warn"
+          title="Device signed out"
+          message="An administrator signed this phone out. Sign in to use it again."
         />
-        <FormField
-          form={form}
-          name="password"
-          label="Password"
-          secret
-          autoComplete="current-password"
-          onSubmitEditing={form.submit}
-        />
-        <SaveBar form={form} label="Sign in" size="large" />
+      )}
+      <FormField form={form} {...EMAIL_FIELD} {...thenFocus(form, 'password')} />
+      <FormField form={form} {...PASSWORD_FIELD} {...thenSubmit(form)} />
+      <Stack gap="sm">
+        <SaveBar form={form} label="Sign in" />
+        <ActionButton kind="tinted" icon="key-outline" label="Join with code" onPress={() => open('Join')} />
+        <ActionButton kind="plain" label="Forgot password" onPress={() => open('ForgotPassword')} />
       </Stack>
-    </Page>
+    </WelcomePage>
   );
 }

@@ -1,0 +1,17 @@
+import LoadFailure from './LoadFailure';
+import LoadingCards from './LoadingCards';
+
+/** Shows its children once every one of `sources`, each from `useLive`, has loaded. */
+export default function WhenLoaded({ what, sources, children }) {
+  const failed = sources.filter(({ phase }) => phase === 'failed');
+  if (failed.length > 0) {
+    return (
+      <LoadFailure
+        what={what}
+        error={failed[0].error}
+        onRetry={() => failed.forEach(({ retry }) => retry())}
+      />
+    );
+  }
+  return sources.every(({ phase }) => phase === 'ready') ? children : <LoadingCards count={3} />;
+}

@@ -1,0 +1,63 @@
+import { memberSchema, sameTags } from '@picket/core';
+import { useState } from 'react';
+import { updateMember } from '../../api/team';
+import AccessFields from '../../components/team/AccessFields';
+import PersonPanel from '../../components/team/PersonPanel';
+import { ActionButton, BlankSlate, Page, SaveBar, WhenLoaded } from '../../components/ui';
+import { useAnnounce } from '../../context/FeedbackContext';
+import { useLeaveGuard } from '../../hooks/useLeaveGuard';
+import { useMemberRemoval } from '../../hooks/useMemberRemoval';
+import { useNow } from '../../hooks/useNow';
+import { useSaveForm } from '../../hooks/useSaveForm';
+import { useMembers } from '../../hooks/useTeam';
+import { elapsedSince } from '../../utils/times';
+
+/** Only what this admin changed, so that a form left open does not undo another admin's change. */
+const changesTo = (opened, { userId, role, tagIds }) => ({
+  userId,
+  role: role === opened.role ? undefined : role,
+  tagIds: sameTags(tagIds, opened.tagIds) ? undefined : tagIds,
+});
+
+function MemberForm({ member, onDone }) {
+  const announce = useAnnounce();
+  const joined = useNow((now) => elapsedSince(member.joinedAt, now));
+  const [opened] = useState({ userId: member.userId, role: member.role, tagIds: member.tagIds });
+  const form = useSaveForm({
+    schema: memberSchema,
+    defaults: opened,
+    save: (firebase, values) => updateMember(firebase, changesTo(opened, values)),
+    onSaved() {
+      announce('Access saved');
+      onDone();
+    },
+  });
+  const removal = useMemberRemoval(member, onDone);
+  useLeaveGuard(form.unsaved && !removal.busy);
+  return (
+    <Page scroll title="Member" onBack={onDone} footer={<SaveBar form={form} />}>
+      <PersonPanel member={member} caption={`Joined ${joined}`} />
+      <AccessFields form={form} />
+      <ActionButton
+        kind="destructive"
+        icon="person-remove"
+        label={removal.label}
+        busy={removal.busy}
+        onPress={removal.ask}
+      />
+    </Page>
+  );
+}
+
+export default function MemberEditScreen({ navigation, route }) {
+  const members = useMembers();
+  const member = members.items.find(({ userId }) => userId === route.params.userId);
+  if (member) return <MemberForm member={member} onDone={navigation.goBack} />;
+  return (
+    <Page title="Member" onBack={navigation.goBack}>
+      <WhenLoaded what="this member" sources={[members]}>
+        <BlankSlate icon="person-remove" tone="quiet" title="No longer on the team" />
+      </WhenLoaded>
+    </Page>
+  );
+}
