@@ -1,2 +1,3 @@
+export * from './folds.js';
 export * from './links.js';
 export * from './story.js';

@@ -15,7 +15,9 @@ const MOST_FULL_PHRASES = 2;
 
 /** Oldest first. One sighting can raise several alerts: an asset leaves before it arrives. */
 export const inOrderOfEvents = (a, b) =>
-  a.createdAt - b.createdAt || TYPES_IN_ONE_MOMENT.indexOf(a.type) - TYPES_IN_ONE_MOMENT.indexOf(b.type);
+  a.createdAt - b.createdAt ||
+  TYPES_IN_ONE_MOMENT.indexOf(a.type) - TYPES_IN_ONE_MOMENT.indexOf(b.type) ||
+  Number(a.siteId > b.siteId) - Number(a.siteId < b.siteId);
 
 /** "Drill", "Drill and Saw", "Drill, Saw and 38 more". */
 export function nameSome(names, most = 3) {

@@ -1,13 +1,12 @@
-import { countOf, describeAlert, formatNumber, nameSome, unique } from '@picket/core';
+import { countOf, describeAlert, formatCoordinates, formatNumber, nameSome, unique } from '@picket/core';
 import { renderMail } from './mailLayout.js';
 import { isLongBefore } from './times.js';
 
 // Gmail cuts a mail off at about 100 kB.
-const MOST_ITEMS = 100;
+const MOST_ITEMS = 60;
 
-const coordinatesOf = ({ lat, lng }) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 const mapLinkTo = (point) =>
-  `https://www.google.com/maps/search/?api=1&query=${coordinatesOf(point).replace(' ', '')}`;
+  `https://www.google.com/maps/search/?api=1&query=${formatCoordinates(point).replace(' ', '')}`;
 
 function introOf({ reminder, leftAt, lastSeenThereAt, at, now }) {
   if (reminder) return 'This changed during a cooldown, so your last notice was out of date.';
@@ -26,7 +25,7 @@ function timeFacts({ reminder, leftAt, lastSeenThereAt, at, trips, times }) {
 
 const positionFact = (sighting) => ({
   label: 'Last position',
-  value: coordinatesOf(sighting),
+  value: formatCoordinates(sighting),
   href: mapLinkTo(sighting),
   note: sighting.accuracyM > 0 ? `within ${Math.ceil(sighting.accuracyM)} m` : undefined,
 });
@@ -60,13 +59,13 @@ function shortened(list) {
 
 export function alertMail(notice, { openAppUrl }) {
   const { headline, label, tone, trips, target, times, organizationName } = notice;
-  const together = unique(trips.map(({ sighting }) => coordinatesOf(sighting))).length === 1;
+  const together = unique(trips.map(({ sighting }) => formatCoordinates(sighting))).length === 1;
   return renderMail({
     subject: `${headline} (${times.full(notice.leftAt ?? notice.at)})`,
     preview:
       trips.length > 1
         ? nameSome(trips.map(({ assetName }) => assetName))
-        : `Last position ${coordinatesOf(trips[0].sighting)}`,
+        : `Last position ${formatCoordinates(trips[0].sighting)}`,
     organizationName,
     badge: { label, tone },
     heading: headline,

@@ -33,7 +33,8 @@ function renderText({ heading, intro, code, facts = [], action, list, footer }) 
  */
 export function renderMail({ subject, ...content }) {
   return {
-    subject: oneLine(subject),
+    // A mail client would read a name that holds =?…?= as an encoded word, and show something else.
+    subject: oneLine(subject).replaceAll('=?', '= ?'),
     text: renderText(content),
     html: renderPage({ title: subject, ...content }),
   };
