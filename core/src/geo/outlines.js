@@ -1,17 +1,21 @@
-import { distanceM, M_PER_DEGREE, offsetFrom } from './points.js';
+import { distanceM, M_PER_DEGREE, metresPerDegreeEast, offsetFrom, wrapLongitude } from './points.js';
 
 // A point on the edge is inside, also when rounding has moved it a hair.
 const EDGE_M = 0.001;
+const EDGE_DEGREES = 1e-6;
 
 const polygons = new WeakMap();
 
+const sum = (values) => values.reduce((total, value) => total + value, 0);
+
 function circleOutline({ lat, lng }, radiusM) {
   const center = { lat, lng };
-  const reach = (radiusM + EDGE_M) / M_PER_DEGREE;
+  const latReach = radiusM / M_PER_DEGREE + EDGE_DEGREES;
+  const lngReach = radiusM / metresPerDegreeEast(Math.min(90, Math.abs(lat) + latReach)) + EDGE_DEGREES;
   return {
-    south: lat - reach,
-    north: lat + reach,
+    box: { lat, lng, latReach, lngReach },
     areaM2: Math.PI * radiusM ** 2,
+    perimeterM: 2 * Math.PI * radiusM,
     contains: (point) => distanceM(center, point) <= radiusM + EDGE_M,
     edgeDistanceM: (point) => Math.abs(distanceM(center, point) - radiusM),
   };
@@ -47,22 +51,24 @@ function polygonOutline(vertices) {
   const [origin] = vertices;
   const ring = [...vertices, origin].map((vertex) => offsetFrom(origin, vertex));
   const perEdge = (measure) => vertices.map((_, i) => measure(ring[i], ring[i + 1]));
-  const lats = vertices.map((vertex) => vertex.lat);
-  const easts = ring.map((corner) => corner.eastM);
-  const west = Math.min(...easts) - EDGE_M;
-  const east = Math.max(...easts) + EDGE_M;
-  const shoelace = perEdge((from, to) => from.eastM * to.northM - to.eastM * from.northM);
+  const reach = (degreesOf) => Math.max(...vertices.map(degreesOf).map(Math.abs)) + EDGE_DEGREES;
   return {
-    south: Math.min(...lats) - EDGE_M / M_PER_DEGREE,
-    north: Math.max(...lats) + EDGE_M / M_PER_DEGREE,
-    areaM2: Math.abs(shoelace.reduce((sum, term) => sum + term, 0)) / 2,
-    contains(point) {
-      const flat = offsetFrom(origin, point);
-      return flat.eastM >= west && flat.eastM <= east && ringContains(ring, flat);
+    box: {
+      lat: origin.lat,
+      lng: origin.lng,
+      latReach: reach(({ lat }) => lat - origin.lat),
+      lngReach: reach(({ lng }) => wrapLongitude(lng - origin.lng)),
     },
+    areaM2: Math.abs(sum(perEdge((from, to) => from.eastM * to.northM - to.eastM * from.northM))) / 2,
+    perimeterM: sum(perEdge((from, to) => Math.hypot(to.eastM - from.eastM, to.northM - from.northM))),
+    contains: (point) => ringContains(ring, offsetFrom(origin, point)),
     edgeDistanceM(point) {
       const flat = offsetFrom(origin, point);
-      return Math.min(...perEdge((from, to) => distanceToEdge(from, to, flat)));
+      let nearest = Infinity;
+      for (let i = 1; i < ring.length; i += 1) {
+        nearest = Math.min(nearest, distanceToEdge(ring[i - 1], ring[i], flat));
+      }
+      return nearest;
     },
   };
 }

@@ -6,7 +6,7 @@ export const M_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 /** A longitude, or a difference of two, brought into -180 to 180. */
 export const wrapLongitude = (degrees) => degrees - 360 * Math.round(degrees / 360);
 
-const metresPerDegreeEast = (lat) => M_PER_DEGREE * Math.cos(lat * RADIANS);
+export const metresPerDegreeEast = (lat) => M_PER_DEGREE * Math.cos(lat * RADIANS);
 
 /** The great-circle (haversine) distance. */
 export function distanceM(from, to) {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { unique } from '../lists.js';
+import { deviceCredentialsSchema } from './devices.js';
 import { idField, listField, wholeNumberField } from './fields.js';
 
 const CHOOSE_A_TIME = 'Choose a time of day';
@@ -20,14 +21,8 @@ export const alertHoursField = z
   )
   .nullable();
 
-const credentialField = z
-  .string('The device credentials are missing')
-  .max(512, 'The credentials are too long');
-
 /** Only the envelope: each sighting is judged alone, by `screenUpload`. */
-export const reportSightingsSchema = z.object({
-  brokerUser: credentialField,
-  secret: credentialField,
+export const reportSightingsSchema = deviceCredentialsSchema.extend({
   sentAt: z.number("Send the phone's time as sentAt, in milliseconds"),
   sightings: listField(z.unknown(), LIMITS.sightingsPerUpload, 'sightings'),
 });

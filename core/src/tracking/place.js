@@ -1,0 +1,96 @@
+// A place is where an asset has settled:
+//   siteIds   the sites that it is in, smallest first
+//   settled   the last position that agreed with all of them
+//   trail     see trail.js
+//   doubts    the boundaries that later fixes dispute, each with the position settled before the dispute
+import { distanceM } from '../geo/points.js';
+import { unique } from '../lists.js';
+import { freshDoubt, weighFix } from './drift.js';
+import { extendTrail, isNewStep, startTrail } from './trail.js';
+
+export const positionOf = ({ lat, lng, accuracyM }) => ({ lat, lng, accuracyM });
+
+const without = (ids, others) => ids.filter((id) => !others.includes(id));
+
+/** The boundaries between two lists of sites, in the order of travel: outwards, then inwards. */
+export function boundariesBetween(fromIds, toIds) {
+  if (fromIds.length === toIds.length && fromIds.every((id, i) => id === toIds[i])) return [];
+  return [...without(fromIds, toIds), ...without(toIds, fromIds).reverse()];
+}
+
+export function boundaryOf(index, siteIds, siteId) {
+  const { site, outline } = index.byId.get(siteId);
+  return { site, outline, inside: siteIds.includes(siteId) };
+}
+
+export const placeAt = (siteIds, fix) => ({
+  siteIds,
+  settled: positionOf(fix),
+  trail: startTrail(fix),
+  doubts: [],
+});
+
+function settledSiteIds(index, settled, doubts) {
+  const around = index.idsAround(settled);
+  if (doubts.length === 0) return around;
+  const idsOf = (list) => list.map(({ siteId }) => siteId);
+  const held = doubts.filter((doubt) => index.byId.get(doubt.siteId).outline.contains(doubt.settled));
+  return index.smallestFirst([...without(around, idsOf(doubts)), ...idsOf(held)]);
+}
+
+/** The place under the sites as they are now drawn. It follows from positions alone, so needs no version. */
+export function placeAgain(index, { settled, trail, doubts: earlier }) {
+  const doubts = earlier.filter(({ siteId }) => index.byId.has(siteId));
+  return { siteIds: settledSiteIds(index, settled, doubts), settled, trail, doubts };
+}
+
+const addsNothingTo = (settled, fix) =>
+  fix.accuracyM > 2 * settled.accuracyM && distanceM(settled, fix) < fix.accuracyM;
+
+function weighBoundaries(index, place, fix) {
+  const differing = boundariesBetween(place.siteIds, index.idsAround(fix));
+  if (differing.length === 0 && place.doubts.length === 0) return [];
+  return unique([...differing, ...place.doubts.map(({ siteId }) => siteId)]).map((siteId) => {
+    const boundary = boundaryOf(index, place.siteIds, siteId);
+    const before = place.doubts.find((doubt) => doubt.siteId === siteId) ?? {
+      siteId,
+      settled: place.settled,
+      ...freshDoubt(place.trail),
+    };
+    const { crossed, doubt } = weighFix(boundary, before, place.trail, fix);
+    return { siteId, type: boundary.inside ? 'left' : 'returned', before, crossed, doubt };
+  });
+}
+
+/**
+ * Moves a place on by one fix. `notable` is false only when forgetting the fix changes no later decision,
+ * which is why a journey gives the same crossings however it is cut into uploads.
+ */
+export function followFix(index, place, fix) {
+  const verdicts = weighBoundaries(index, place, fix);
+  const doubts = verdicts.filter(({ doubt }) => doubt).map(({ doubt }) => doubt);
+  const crossings = verdicts
+    .filter(({ crossed }) => crossed)
+    .map(({ type, siteId }) => ({ type, siteId, at: fix.seenAt, ...positionOf(fix) }));
+
+  const decided = doubts.length < verdicts.length;
+  const settles = decided || (doubts.length === 0 && !addsNothingTo(place.settled, fix));
+  const settled = settles ? positionOf(fix) : place.settled;
+
+  // A dismissed doubt may have drawn the trail over the edge, and the next one must not start from there.
+  const strayed = verdicts.some(
+    ({ before, doubt }) => !doubt && before.from.seenAt < place.trail.at(-1).seenAt,
+  );
+  const stepped = crossings.length > 0 || strayed || isNewStep(place.trail, fix);
+
+  return {
+    place: {
+      siteIds: crossings.length > 0 ? settledSiteIds(index, settled, doubts) : place.siteIds,
+      settled,
+      trail: stepped ? extendTrail(place.trail, fix) : place.trail,
+      doubts,
+    },
+    crossings,
+    notable: stepped || verdicts.some(({ before, doubt }) => before.evidence !== (doubt?.evidence ?? 0)),
+  };
+}
