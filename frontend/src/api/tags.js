@@ -3,7 +3,15 @@ import { callFunction } from './client';
 
 export const saveTag = (firebase, tag) => callFunction(firebase, 'saveTag', tag);
 
-export const deleteTag = (firebase, id) =>
+export const deleteTag = (firebase, { id }) =>
   callFunction(firebase, 'deleteTag', { id }, { timeoutMs: MINUTE_MS });
 
-export const listTagHolders = (firebase) => callFunction(firebase, 'listTagHolders');
+/** Reports `{ holders }` once: managers cannot listen to members, so the server answers for them. */
+export function askForTagHolders(firebase, onUpdate, onError) {
+  let wanted = true;
+  callFunction(firebase, 'listTagHolders').then(
+    (answer) => wanted && onUpdate(answer),
+    (error) => wanted && onError(error),
+  );
+  return () => (wanted = false);
+}

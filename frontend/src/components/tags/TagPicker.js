@@ -7,14 +7,14 @@ import TagNameSheet from './TagNameSheet';
 const SHOWN_UNCHOSEN = 16;
 
 /** Takes a tag out of the choice when someone deletes it, since it has no chip left to do that with. */
-function useDropDeleted({ byId, phase, offline }, value, onChange, justCreatedId) {
+function useDropDeleted({ byId, phase, offline, syncing }, value, onChange, justCreatedId) {
   const dropDeleted = useEffectEvent(() => {
     const kept = value.filter((id) => byId.has(id) || id === justCreatedId);
     if (kept.length < value.length) onChange(kept);
   });
   useEffect(() => {
-    if (phase === 'ready' && !offline) dropDeleted();
-  }, [byId, phase, offline]);
+    if (phase === 'ready' && !offline && !syncing) dropDeleted();
+  }, [byId, phase, offline, syncing]);
 }
 
 /** Chooses any number of tags, by id. Unless `canCreate` is false, a missing one can be made on the spot. */
