@@ -1,4 +1,5 @@
 export * from './beaconList.js';
+export * from './fleet.js';
 export * from './pace.js';
 export * from './readiness.js';
 export * from './signal.js';

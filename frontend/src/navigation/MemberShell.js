@@ -1,14 +1,18 @@
 import { useMemo } from 'react';
 import { OrgDataProvider } from '../context/OrgDataContext';
 import { MembershipContext } from '../context/SessionContext';
+import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
+import { useOnboarding } from '../screens/onboarding/useOnboarding';
 import MainTabs from './MainTabs';
 
 export default function MemberShell({ member, organization }) {
   const membership = useMemo(() => ({ member, organization }), [member, organization]);
+  const onboarding = useOnboarding();
   return (
     <MembershipContext value={membership}>
       <OrgDataProvider>
-        <MainTabs />
+        {onboarding.phase === 'asking' && <OnboardingScreen {...onboarding} />}
+        {onboarding.phase === 'done' && <MainTabs />}
       </OrgDataProvider>
     </MembershipContext>
   );

@@ -19,8 +19,9 @@ export function keepBackgroundWork({ adapters, store, noteFault }) {
   const oneAtATime = pLimit(1);
 
   async function apply({ pace, uuids, foreground }) {
-    // Opening the app always starts it again, since the system may have stopped it.
-    if (foreground || pace !== store.getState().backgroundPace) {
+    // Opening the app always starts it again, since the system may have stopped it. The background never
+    // stops it, so that it is still there when someone switches location back on.
+    if (foreground || (pace && pace !== store.getState().backgroundPace)) {
       await (pace ? adapters.background.start({ pace }) : endBackgroundWork(adapters));
       store.setState({ backgroundPace: pace });
     }

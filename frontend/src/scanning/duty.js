@@ -12,11 +12,12 @@ const rememberedIn = (state) =>
 
 const openList = ({ beacons, catalogVersion }) => ({ ...openBeaconList(beacons), catalogVersion });
 
-function isCheckInDue({ lastCheckIn, beaconList, newestCatalogVersion, hindrances }) {
+function isCheckInDue({ lastCheckIn, lastScan, beaconList, newestCatalogVersion, hindrances }) {
   if (!lastCheckIn || beaconList.catalogVersion === null) return true;
   return (
     newestCatalogVersion > beaconList.catalogVersion ||
     lastCheckIn.hindrance !== (hindrances[0] ?? null) ||
+    lastScan?.at - lastCheckIn.scannedAt >= CHECK_IN_EVERY_MS ||
     Math.abs(Date.now() - lastCheckIn.at) >= CHECK_IN_EVERY_MS
   );
 }
@@ -62,10 +63,12 @@ export async function startDuty(runtime, enrolment, onSightings) {
     const hindrance = state.hindrances[0] ?? null;
     const answer = await enrolment.checkIn({
       hindrance,
+      appVersion: adapters.device.appVersion,
       catalogVersion: state.beaconList.catalogVersion,
       scannedAgoMs: state.lastScan && Math.max(0, at - state.lastScan.at),
     });
-    update({ lastCheckIn: { at, hindrance }, ...(answer.beacons && { beaconList: openList(answer) }) });
+    const lastCheckIn = { at, hindrance, scannedAt: state.lastScan?.at ?? 0 };
+    update({ lastCheckIn, ...(answer.beacons && { beaconList: openList(answer) }) });
     if (answer.beacons) await remember('beacons', answer);
   }
 

@@ -1,1 +1,7 @@
-export const deviceRoutes = [];
+import DevicesScreen from './DevicesScreen';
+import ThisPhoneScreen from './ThisPhoneScreen';
+
+export const deviceRoutes = [
+  { name: 'ThisPhone', component: ThisPhoneScreen },
+  { name: 'Devices', component: DevicesScreen, leastRole: 'admin' },
+];

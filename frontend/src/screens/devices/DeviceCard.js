@@ -1,0 +1,107 @@
+import { StyleSheet, View } from 'react-native';
+import { revokeDevice, rotateDevice } from '../../api/devices';
+import { ActionButton, IconDisc, Panel, Pill, Stack, Words } from '../../components/ui';
+import { HINDRANCE_WORDS } from '../../constants/hindrances';
+import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+import { useScannerState } from '../../hooks/useScanning';
+import { elapsedSince } from '../../utils/times';
+import { STANDING_LOOKS } from './standings';
+
+const PLATFORMS = {
+  ios: { name: 'iOS', icon: 'logo-apple' },
+  android: { name: 'Android', icon: 'logo-android' },
+};
+
+const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
+
+function pillOf({ standing, hindrance }) {
+  if (standing !== 'hindered') return STANDING_LOOKS[standing];
+  const { summary, icon } = HINDRANCE_WORDS[hindrance];
+  return { ...STANDING_LOOKS.hindered, label: summary, icon };
+}
+
+function DeviceActions({ device, isThisPhone }) {
+  const confirm = useConfirm();
+  const announce = useAnnounce();
+
+  const rotate = useAction(async (firebase) => {
+    await rotateDevice(firebase, device.id);
+    announce('Credentials rotated. The phone fetches new ones by itself.');
+  });
+  const revoke = useAction(async (firebase) => {
+    await revokeDevice(firebase, device.id);
+    if (!isThisPhone) announce('Device revoked');
+  });
+
+  async function askToRevoke() {
+    const sure = await confirm({
+      title: isThisPhone ? 'Revoke this phone?' : `Revoke ${device.userName}'s phone?`,
+      message:
+        'It stops scanning and getting alerts at once, and erases its Picket data. Using it again takes the password.',
+      confirmLabel: 'Revoke device',
+      destructive: true,
+    });
+    if (sure) await revoke.run();
+  }
+
+  return (
+    <Stack row wrap gap="sm">
+      <ActionButton
+        kind="tinted"
+        size="small"
+        label="Rotate credentials"
+        busy={rotate.busy}
+        onPress={rotate.run}
+        style={styles.wide}
+      />
+      <ActionButton kind="plain" size="small" label="Revoke" busy={revoke.busy} onPress={askToRevoke} />
+    </Stack>
+  );
+}
+
+export default function DeviceCard({ device }) {
+  const { id, userName, model, appVersion, credVersion, lastScanAt, revoked, awaitingCredentials } = device;
+  const platform = PLATFORMS[device.platform];
+  const isThisPhone = useScannerState((state) => state.deviceId === id);
+  const lastScan = useNow((now) =>
+    lastScanAt ? `Last scan ${elapsedSince(lastScanAt, now)}` : 'No scan yet',
+  );
+  const credentials = `Credentials v${credVersion}${awaitingCredentials ? ', not fetched yet' : ''}`;
+
+  return (
+    <Panel role="group" aria-label={`${userName}'s phone`}>
+      <Stack>
+        <Stack row align="flex-start">
+          <IconDisc icon={platform.icon} tone={revoked ? 'quiet' : 'brand'} />
+          <View style={styles.text}>
+            <Words variant="heading" numberOfLines={2}>
+              {userName}
+            </Words>
+            <Words variant="small" tone="muted" numberOfLines={2}>
+              {joinFacts(isThisPhone ? 'This phone' : model, platform.name)}
+            </Words>
+            {!revoked && (
+              <Words variant="small" tone="muted">
+                {joinFacts(appVersion && `App ${appVersion}`, credentials)}
+              </Words>
+            )}
+          </View>
+        </Stack>
+        <Stack row wrap gap="sm" justify="space-between">
+          <Pill {...pillOf(device)} />
+          <Words variant="small" tone="soft">
+            {lastScan}
+          </Words>
+        </Stack>
+        {!revoked && <DeviceActions device={device} isThisPhone={isThisPhone} />}
+      </Stack>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { flex: 1 },
+  wide: { flexGrow: 1 },
+});
