@@ -2,6 +2,7 @@ import App from '@picket/frontend/App.js';
 import { createScanner } from '@picket/frontend/src/scanning/index.js';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStandIns } from '../standIns/index.js';
+import { createMapStandIn } from '../standIns/map/index.js';
 import { obeyAirplaneMode } from './airplaneMode.js';
 import { connectToEmulators } from './firebase.js';
 import { deliverPushes } from './inbox.js';
@@ -15,7 +16,7 @@ export function startPhone() {
   launchFromAddress(phone);
   deliverPushes(phone);
 
-  const adapters = createStandIns(phone, { storage: AsyncStorage });
+  const adapters = { ...createStandIns(phone, { storage: AsyncStorage }), map: createMapStandIn(phone) };
   const scanner = createScanner({ firebase, adapters });
   globalThis.picketPhone = phone;
 
