@@ -2,6 +2,7 @@ import { wholeNumberField } from '@picket/core';
 import { z } from 'zod';
 import { isLoopback } from './loopback.js';
 
+export const DEFAULT_REGION = 'us-central1';
 // Secret Manager stores no empty value, so an unused secret holds this word.
 const UNUSED = 'none';
 const NEEDED_WITH = { MAIL_FROM: 'SMTP_HOST', IOS_BUNDLE_ID: 'PUSH_GATEWAY_URL' };
@@ -33,6 +34,7 @@ const environmentSchema = z
     PUSH_GATEWAY_URL: secureUrlField.optional(),
     PUSH_GATEWAY_TOKEN: z.string().optional(),
     IOS_BUNDLE_ID: z.string().optional(),
+    FUNCTIONS_REGION: z.string().default(DEFAULT_REGION),
     OPEN_APP_URL: secureUrlField.optional(),
   })
   .superRefine((values, context) => {
@@ -71,6 +73,7 @@ export function readSettings(environment) {
     mail: mail.host ? mail : null,
     push: push.url ? push : null,
     openAppUrl:
-      env.OPEN_APP_URL ?? `https://us-central1-${environment.GCLOUD_PROJECT}.cloudfunctions.net/openApp`,
+      env.OPEN_APP_URL ??
+      `https://${env.FUNCTIONS_REGION}-${environment.GCLOUD_PROJECT}.cloudfunctions.net/openApp`,
   };
 }

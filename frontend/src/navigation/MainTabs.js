@@ -2,6 +2,8 @@ import { hasRole } from '@picket/core';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useMemo } from 'react';
 import { useMember } from '../context/SessionContext';
+import { useAlertBadge } from '../hooks/useAlertBadge';
+import { useNoticeOpening } from '../hooks/useNoticeOpening';
 import BottomBar from './BottomBar';
 import { routes } from './routes';
 import { TABS } from './tabs';
@@ -18,11 +20,13 @@ export default function MainTabs() {
     [role],
   );
   const tabs = TABS.filter(({ home }) => allowed.some((route) => route.name === home));
+  const badges = { Alerts: useAlertBadge() };
+  useNoticeOpening();
 
   return (
     <Tabs.Navigator tabBar={renderBar} screenOptions={{ headerShown: false }}>
       {tabs.map(({ name, home, icon }) => (
-        <Tabs.Screen key={name} name={name} options={{ title: home, icon }}>
+        <Tabs.Screen key={name} name={name} options={{ title: home, icon, ...badges[home] }}>
           {() => <TabStack home={home} routes={allowed} />}
         </Tabs.Screen>
       ))}

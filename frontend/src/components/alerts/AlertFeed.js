@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useHasRole, useMember } from '../../context/SessionContext';
+import { useAlertFeed } from '../../hooks/useAlertFeed';
+import { ActionButton, BlankSlate, LoadFailure, LoadingCards, Words } from '../ui';
+import AlertList from './AlertList';
+
+function NoAlerts({ filters: { unacknowledged, type, siteId }, onClear }) {
+  const { tagIds } = useMember();
+  const seesAssets = useHasRole('manager') || tagIds.length > 0;
+  const showAll = { label: 'Show all alerts', kind: 'tinted', onPress: onClear };
+
+  if (type || siteId) {
+    return (
+      <BlankSlate
+        icon="funnel"
+        title="Nothing matches"
+        message="No alert fits these filters."
+        action={showAll}
+      />
+    );
+  }
+  if (unacknowledged) {
+    const message = 'No alert is waiting to be acknowledged.';
+    return (
+      <BlankSlate
+        icon="checkmark-done"
+        tone="good"
+        title="All caught up"
+        message={message}
+        action={showAll}
+      />
+    );
+  }
+  const message = seesAssets
+    ? "When an asset leaves a site or returns, you'll see it here."
+    : 'You get alerts for the assets that share a tag with you. Ask your administrator for a tag.';
+  return <BlankSlate icon="notifications" title="No alerts" message={message} />;
+}
+
+function FeedEnd({ feed: { more, atLimit, phase, loadMore, retry } }) {
+  if (!more) return null;
+  if (atLimit) {
+    return (
+      <Words variant="small" tone="muted" center>
+        To go further back, filter by site or type, or export.
+      </Words>
+    );
+  }
+  if (phase === 'failed') {
+    return <ActionButton kind="plain" icon="refresh" label="Couldn't load more, retry" onPress={retry} />;
+  }
+  return (
+    <ActionButton kind="plain" label="Show earlier alerts" busy={phase === 'loading'} onPress={loadMore} />
+  );
+}
+
+export default function AlertFeed({ filters, onClearFilters }) {
+  const navigation = useNavigation();
+  const feed = useAlertFeed(filters);
+  const open = useCallback(
+    ({ id, groupId, alerts }) =>
+      alerts.length > 1
+        ? navigation.navigate('AlertGroup', { groupId, foldOf: id })
+        : navigation.navigate('AlertDetail', { alertId: id }),
+    [navigation],
+  );
+
+  if (feed.folds.length > 0 || feed.atLimit) {
+    return (
+      <AlertList
+        folds={feed.folds}
+        onOpen={open}
+        onEndReached={feed.loadMore}
+        ListFooterComponent={<FeedEnd feed={feed} />}
+      />
+    );
+  }
+  if (feed.phase === 'failed') return <LoadFailure what="alerts" error={feed.error} onRetry={feed.retry} />;
+  return feed.more ? <LoadingCards /> : <NoAlerts filters={filters} onClear={onClearFilters} />;
+}
