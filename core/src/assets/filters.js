@@ -31,7 +31,7 @@ function searchTest(search) {
 }
 
 /** The assets that pass every filter, in their given order. `world` is `{ sitesById, now }`. */
-export function filterAssets(assets, { search, status, concern, tagId, siteId }, world) {
+export function filterAssets(assets, { search = '', status, concern, tagId, siteId }, world) {
   const tests = [
     status && ((asset) => statusAt(asset, world.now) === status),
     concern && ((asset) => CONCERNS[concern](asset, world)),

@@ -1,4 +1,5 @@
 export * from './edits.js';
 export * from './filters.js';
+export * from './movements.js';
 export * from './order.js';
 export * from './whereabouts.js';

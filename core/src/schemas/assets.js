@@ -61,11 +61,12 @@ const assetIdsField = listField(idField, LIMITS.recordsPerCall, 'assets').transf
 
 export const deleteAssetsSchema = z.object({ assetIds: assetIdsField });
 
-export const tagAssetsSchema = z.object({
-  assetIds: assetIdsField,
+export const tagChangeSchema = z.object({
   addTagIds: tagIdsField.default([]),
   removeTagIds: tagIdsField.default([]),
 });
+
+export const tagAssetsSchema = tagChangeSchema.extend({ assetIds: assetIdsField });
 
 export const markMissingSchema = z.object({
   assetIds: assetIdsField,

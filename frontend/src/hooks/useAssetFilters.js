@@ -12,14 +12,15 @@ import { useNow } from './useNow';
 
 /**
  * The visible assets under one screen's filters. `shown` passes them all; `counts` are by status under all
- * but the status filter, so that each count is what choosing it would show.
+ * but the status filter, so that each count is what choosing it would show. `inScope` passes the search,
+ * the tag and the site.
  */
-export function useAssetFilters(order = 'name') {
+export function useAssetFilters({ order = 'name', initial } = {}) {
   const assets = useAssets(({ items }) => items);
   const sitesById = useSites(({ byId }) => byId);
   const tagsById = useTags(({ byId }) => byId);
   const now = useNow((time) => lastTurnToUnknown(assets, time));
-  const [chosen, setChosen] = useState(NO_FILTERS);
+  const [chosen, setChosen] = useState({ ...NO_FILTERS, ...initial });
 
   // A deleted tag or site has no chip left to switch it off with.
   const tagId = tagsById.has(chosen.tagId) ? chosen.tagId : null;
@@ -33,19 +34,18 @@ export function useAssetFilters(order = 'name') {
     () => (order === 'name' ? assets : sortAssets(assets, order, now)),
     [assets, order, now],
   );
-  const ofAnyStatus = useMemo(
-    () => filterAssets(sorted, { search, concern, tagId, siteId }, world),
-    [sorted, search, concern, tagId, siteId, world],
+  const inScope = useMemo(
+    () => filterAssets(sorted, { search, tagId, siteId }),
+    [sorted, search, tagId, siteId],
   );
+  const ofAnyStatus = useMemo(() => filterAssets(inScope, { concern }, world), [inScope, concern, world]);
 
   return {
     filters,
     world,
+    inScope,
     isFiltered: hasFilters(filters),
-    shown: useMemo(
-      () => filterAssets(ofAnyStatus, { ...NO_FILTERS, status }, world),
-      [ofAnyStatus, status, world],
-    ),
+    shown: useMemo(() => filterAssets(ofAnyStatus, { status }, world), [ofAnyStatus, status, world]),
     counts: useMemo(() => countByStatus(ofAnyStatus, now), [ofAnyStatus, now]),
     change: useCallback((change) => setChosen((before) => ({ ...before, ...change })), []),
     clear: useCallback(() => setChosen(NO_FILTERS), []),

@@ -1,0 +1,37 @@
+import { useAnnounce } from '../../context/FeedbackContext';
+import { useAdapters } from '../../context/RuntimeContext';
+import { useAction } from '../../hooks/useAction';
+import { RoundButton, Row, Section } from '../ui';
+
+function CopyButton({ what, text }) {
+  const { sharing } = useAdapters();
+  const announce = useAnnounce();
+  const copying = useAction(async () => {
+    await sharing.copy(text);
+    announce(`Copied the ${what}`);
+  }, "Couldn't copy, retry");
+  return <RoundButton icon="copy-outline" tone="brand" label={`Copy the ${what}`} onPress={copying.run} />;
+}
+
+export default function AssetFacts({ asset: { notes, serial, beaconUuid, beaconMajor, beaconMinor } }) {
+  if (!notes && !serial && !beaconUuid) return null;
+  return (
+    <Section title="Details">
+      {notes ? <Row label="Notes" detail={notes} /> : null}
+      {serial ? (
+        <Row
+          label="Serial number"
+          detail={serial}
+          trailing={<CopyButton what="serial number" text={serial} />}
+        />
+      ) : null}
+      {beaconUuid ? (
+        <Row
+          label="Beacon"
+          detail={`${beaconUuid}\nMajor ${beaconMajor} · Minor ${beaconMinor}`}
+          trailing={<CopyButton what="UUID" text={beaconUuid} />}
+        />
+      ) : null}
+    </Section>
+  );
+}

@@ -1,0 +1,77 @@
+import { describeMovement } from '@picket/core';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { useMovements } from '../../hooks/useAssetHistory';
+import { useNow } from '../../hooks/useNow';
+import { space, themedStyles } from '../../theme';
+import { dayAndTime } from '../../utils/times';
+import { Icon, IconDisc, Touchable, Words } from '../ui';
+import HistorySection from './HistorySection';
+
+const MOVEMENTS_SHOWN = 50;
+const LOOKS = {
+  left: { icon: 'exit', tone: 'bad' },
+  returned: { icon: 'enter', tone: 'good' },
+};
+
+function Movement({ movement, isLast }) {
+  const styles = useStyles();
+  const { navigate } = useNavigation();
+  const { title, remarks } = describeMovement(movement);
+  const time = useNow((now) => dayAndTime(movement.at, now));
+  const { alertId } = movement;
+  const Frame = alertId ? Touchable : View;
+  const opensAlert = alertId && { flat: true, onPress: () => navigate('AlertDetail', { alertId }) };
+
+  return (
+    <Frame style={styles.movement} {...opensAlert}>
+      <View style={styles.rail}>
+        <IconDisc {...LOOKS[movement.type]} size={36} />
+        {!isLast && <View style={styles.thread} />}
+      </View>
+      <View style={styles.text}>
+        <Words variant="strong">{title}</Words>
+        <Words variant="small" tone="muted">
+          {time}
+        </Words>
+        {remarks.map((remark) => (
+          <Words key={remark} variant="small" tone="warn">
+            {remark}
+          </Words>
+        ))}
+      </View>
+      {alertId && <Icon name="chevron-forward" size={18} tone="muted" style={styles.chevron} />}
+    </Frame>
+  );
+}
+
+export default function MovementTimeline({ asset }) {
+  const styles = useStyles();
+  const history = useMovements(asset.id, MOVEMENTS_SHOWN);
+  return (
+    <HistorySection
+      title="Movements"
+      what="movements"
+      history={history}
+      emptyMessage="It has not crossed a site’s boundary yet."
+      noteWhenOpen={history.items?.length === MOVEMENTS_SHOWN && 'Export the movements to see earlier ones.'}
+    >
+      {(movements) => (
+        <View style={styles.timeline}>
+          {movements.map((movement, index) => (
+            <Movement key={movement.id} movement={movement} isLast={index === movements.length - 1} />
+          ))}
+        </View>
+      )}
+    </HistorySection>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  timeline: { paddingHorizontal: space.lg, paddingTop: space.lg },
+  movement: { flexDirection: 'row', gap: space.md },
+  rail: { alignItems: 'center' },
+  thread: { flex: 1, width: 2, marginVertical: space.xs, backgroundColor: colors.hairline },
+  text: { flex: 1, paddingBottom: space.lg },
+  chevron: { marginTop: space.md },
+}));

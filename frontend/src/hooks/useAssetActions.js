@@ -1,0 +1,34 @@
+import { countOf } from '@picket/core';
+import { deleteAssets, markMissing } from '../api/assets';
+import { useAnnounce, useConfirm } from '../context/FeedbackContext';
+import { useAction } from './useAction';
+
+const idsOf = (assets) => assets.map(({ id }) => id);
+const naming = (assets) => (assets.length === 1 ? `“${assets[0].name}”` : countOf(assets.length, 'asset'));
+
+/** `run(assets)` asks, then deletes them. */
+export function useDeleteAssets(onDeleted) {
+  const confirm = useConfirm();
+  const announce = useAnnounce();
+  return useAction(async (firebase, assets) => {
+    const message =
+      assets.length === 1
+        ? 'Its history goes too, and its beacon is unlinked. This cannot be undone.'
+        : 'Their history goes too, and their beacons are unlinked. This cannot be undone.';
+    const title = `Delete ${naming(assets)}?`;
+    if (!(await confirm({ title, message, confirmLabel: 'Delete', destructive: true }))) return;
+    await deleteAssets(firebase, idsOf(assets));
+    announce(`Deleted ${naming(assets)}`);
+    onDeleted();
+  }, "Couldn't delete, retry");
+}
+
+/** `run(assets, missing)` marks them missing, or takes the mark off. */
+export function useMarkMissing(onMarked) {
+  const announce = useAnnounce();
+  return useAction(async (firebase, assets, missing) => {
+    await markMissing(firebase, idsOf(assets), missing);
+    announce(`Marked ${naming(assets)} as ${missing ? 'missing' : 'found'}`);
+    onMarked?.();
+  });
+}
