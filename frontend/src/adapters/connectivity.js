@@ -9,6 +9,15 @@ export function createConnectivity() {
 
   return {
     isOnline: async () => isConnected(await NetInfo.fetch()),
-    subscribe: (listener) => NetInfo.addEventListener((state) => listener(isConnected(state))),
+
+    subscribe(listener) {
+      let online;
+      // The library also reports at once, and for every change of signal strength.
+      return NetInfo.addEventListener((state) => {
+        const before = online;
+        online = isConnected(state);
+        if (before !== undefined && before !== online) listener(online);
+      });
+    },
   };
 }

@@ -15,7 +15,7 @@ import { sharing } from './sharing';
 
 /** The phone's own hardware and services, all but the map. docs/architecture.md gives the interfaces. */
 export function createAdapters() {
-  const radioDriver = createRadioDriver(AsyncStorage);
+  const radioDriver = createRadioDriver();
   return {
     background: createBackground(),
     connectivity: createConnectivity(),
@@ -25,7 +25,7 @@ export function createAdapters() {
     lifecycle,
     links: createLinks(),
     location,
-    permissions: createPermissions(radioDriver),
+    permissions: createPermissions(radioDriver, AsyncStorage),
     push: createPushChannel(),
     radio: createRadio(radioDriver),
     secrets,

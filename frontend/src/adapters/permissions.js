@@ -1,7 +1,10 @@
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { AppState, Linking, Platform } from 'react-native';
+import { phoneKey, readStored, writeStored } from '../utils/storedData';
 import { ensureAlertChannel } from './push';
+
+const askedKey = (kind) => phoneKey(`asked:${kind}`);
 
 async function checkLocation() {
   const { status, granted, ios, android } = await Location.getForegroundPermissionsAsync();
@@ -23,7 +26,7 @@ async function openSettings() {
     : Linking.openSettings());
 }
 
-export function createPermissions(radioDriver) {
+export function createPermissions(radioDriver, storage) {
   const kinds = {
     bluetooth: { check: radioDriver.permission, ask: radioDriver.askPermission },
     location: { check: checkLocation, ask: Location.requestForegroundPermissionsAsync },
@@ -38,15 +41,21 @@ export function createPermissions(radioDriver) {
   };
   const listeners = new Set();
 
+  async function check(kind) {
+    const status = await kinds[kind].check();
+    // Android's Bluetooth and iOS's "Always" location do not remember having been refused.
+    return status === 'undetermined' && (await readStored(storage, askedKey(kind))) ? 'denied' : status;
+  }
+
   return {
     openSettings,
-
-    check: (kind) => kinds[kind].check(),
+    check,
 
     async request(kind) {
       await kinds[kind].ask();
+      await writeStored(storage, askedKey(kind), true);
       listeners.forEach((listener) => listener());
-      return kinds[kind].check();
+      return check(kind);
     },
 
     /** Neither system reports a change, but one can only happen while the user is away from the app. */

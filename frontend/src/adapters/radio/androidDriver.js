@@ -2,11 +2,9 @@ import { manufacturerBlocks } from '@picket/core';
 import { toByteArray } from 'base64-js';
 import { PermissionsAndroid, Platform } from 'react-native';
 import { BleManager, ScanMode, State } from 'react-native-ble-plx';
-import { phoneKey, readStored, writeStored } from '../../utils/storedData';
 import { stopOf } from '../subscriptions';
 
 const ANDROID_12 = 31;
-const ASKED_KEY = phoneKey('bluetoothAsked');
 const STATES = {
   [State.PoweredOn]: 'on',
   [State.Unsupported]: 'unsupported',
@@ -21,7 +19,7 @@ function neededPermissions() {
   return Platform.Version >= ANDROID_12 ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT] : [];
 }
 
-export function createAndroidDriver(storage) {
+export function createAndroidDriver() {
   const manager = new BleManager();
 
   return {
@@ -30,15 +28,10 @@ export function createAndroidDriver(storage) {
 
     async permission() {
       const granted = await Promise.all(neededPermissions().map((name) => PermissionsAndroid.check(name)));
-      if (granted.every(Boolean)) return 'granted';
-      // Android does not say whether it has asked before.
-      return (await readStored(storage, ASKED_KEY)) ? 'denied' : 'undetermined';
+      return granted.every(Boolean) ? 'granted' : 'undetermined';
     },
 
-    async askPermission() {
-      await PermissionsAndroid.requestMultiple(neededPermissions());
-      await writeStored(storage, ASKED_KEY, true);
-    },
+    askPermission: () => PermissionsAndroid.requestMultiple(neededPermissions()),
 
     state: async () => toState(await manager.state()),
     subscribe: (listener) => stopOf(manager.onStateChange((state) => listener(toState(state)))),

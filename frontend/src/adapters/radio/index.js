@@ -4,8 +4,7 @@ import { createIosDriver } from './iosDriver';
 import { createSharedScan } from './sharedScan';
 
 /** iOS gives iBeacons only to CoreLocation, so each platform has a driver of its own. */
-export const createRadioDriver = (storage) =>
-  Platform.OS === 'ios' ? createIosDriver() : createAndroidDriver(storage);
+export const createRadioDriver = () => (Platform.OS === 'ios' ? createIosDriver() : createAndroidDriver());
 
 export function createRadio(driver) {
   const { needsUuids, subscribe, wakeFor, onWake } = driver;
