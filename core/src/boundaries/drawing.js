@@ -1,7 +1,6 @@
 // A drawing is `{ past, boundary, future }`. Its boundary holds a polygon and a circle at once, so that
 // switching shape loses neither. Every edit gives a new boundary, or the same one when it changes nothing.
 
-import { distanceM, offsetBy, offsetFrom } from '../geo/index.js';
 import { LIMITS } from '../limits.js';
 import { distinctCorners } from './problems.js';
 
@@ -74,16 +73,4 @@ export const withOutline = (boundary, points) => ({
   vertices: distinctCorners(points),
 });
 
-/** Stretches a circle to a point, in whole metres and no further than the limits. */
-export function withEdgeAt(boundary, point) {
-  const { min, max } = LIMITS.radiusM;
-  return {
-    ...boundary,
-    radiusM: Math.max(min, Math.min(max, Math.round(distanceM(boundary.center, point)))),
-  };
-}
-
-export function midpointOf(from, to) {
-  const { eastM, northM } = offsetFrom(from, to);
-  return offsetBy(from, { eastM: eastM / 2, northM: northM / 2 });
-}
+export const withRadius = (boundary, radiusM) => ({ ...boundary, radiusM });

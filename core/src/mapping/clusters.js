@@ -1,17 +1,28 @@
+import { perRecord } from '../assets/perRecord.js';
+import { statusAt } from '../tracking/status.js';
 import { cameraFitting, fromWorld, shortWayRound, toWorld, worldSizeAt } from './camera.js';
 
 /** A phone's map stutters with more markers than this. */
 export const MOST_MARKERS = 150;
-// The rest is left for site names, the chosen asset and the user's own position.
-const MOST_CLUSTERS = 120;
+// The rest is left for the names of sites.
+export const MOST_CLUSTERS = 120;
 const SPACING_POINTS = 56;
 // Pins just off screen are kept, so that a short pan finds them in place.
 const MARGIN_POINTS = 64;
 
-/** A pin is projected once, so that clustering it for each new view is only arithmetic. */
-export function pinAt(id, point, status) {
+// An asset is projected once, so that clustering it for each new view is only arithmetic.
+const pinsFor = perRecord((asset) => {
+  const point = { lat: asset.lastLat, lng: asset.lastLng };
   const { x, y } = toWorld(point);
-  return { id, point, status, x, y };
+  const pinWith = (status) => ({ id: asset.id, asset, point, x, y, status });
+  return { fresh: pinWith(asset.status), stale: pinWith('unknown') };
+});
+
+/** A pin, `{ id, asset, point, status }`, for each asset that has been seen somewhere. */
+export function pinsOf(assets, now) {
+  return assets
+    .filter((asset) => asset.lastLat != null)
+    .map((asset) => (statusAt(asset, now) === 'unknown' ? pinsFor(asset).stale : pinsFor(asset).fresh));
 }
 
 /** Sorts the pins in view into square cells. The grid is fixed to the world, so panning regroups nothing. */

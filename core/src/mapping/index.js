@@ -1,2 +1,3 @@
 export * from './camera.js';
 export * from './clusters.js';
+export * from './labels.js';

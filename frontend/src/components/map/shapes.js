@@ -1,7 +1,10 @@
+import { metresPerPoint } from '@picket/core';
 import { palettes, useColors } from '../../theme';
 
+const OWN_DOT_POINTS = 7;
 const LOOKS = {
   faint: { stroke: 0.45, fill: 0.07, strokeWidth: 1.5 },
+  speck: { stroke: 0.6, fill: 0.4, strokeWidth: 1 },
   normal: { stroke: 1, fill: 0.16, strokeWidth: 2 },
   chosen: { stroke: 1, fill: 0.3, strokeWidth: 3 },
 };
@@ -29,3 +32,22 @@ export function areaShape(key, { shape, vertices, center, radiusM }, ink, look =
 
 export const discShape = (key, center, radiusM, ink, look) =>
   areaShape(key, { shape: 'circle', center, radiusM }, ink, look);
+
+/** The user's blue dot. It is a shape, so that it lies under the pins and lets taps through. */
+export function ownPositionShapes(fix, view) {
+  if (!fix || !view) return [];
+  const { fill, onFill } = palettes.light;
+  const dotM = OWN_DOT_POINTS * metresPerPoint(view);
+  return [
+    discShape('own accuracy', fix, Math.max(fix.accuracyM ?? 0, 2 * dotM), fill, 'faint'),
+    {
+      key: 'own position',
+      kind: 'circle',
+      center: fix,
+      radiusM: dotM,
+      fill,
+      stroke: onFill,
+      strokeWidth: 2.5,
+    },
+  ];
+}

@@ -1,1 +1,3 @@
-export const mapRoutes = [];
+import MapScreen from './MapScreen';
+
+export const mapRoutes = [{ name: 'Map', component: MapScreen }];

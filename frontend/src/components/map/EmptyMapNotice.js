@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSites } from '../../context/OrgDataContext';
+import { useHasRole } from '../../context/SessionContext';
+import { space, themedStyles } from '../../theme';
+import { Banner } from '../ui';
+
+/** Says why the map has no pins, and what to do about it. */
+export default function EmptyMapNotice({ filtering: { isFiltered, clear } }) {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const hasSites = useSites(({ items }) => items.length > 0);
+  const canDraw = useHasRole('manager');
+
+  function notice() {
+    if (isFiltered)
+      return { icon: 'funnel', title: 'No pins match', action: { label: 'Clear filters', onPress: clear } };
+    if (canDraw && !hasSites) {
+      const action = { label: 'Add site', onPress: () => navigation.navigate('SiteEdit') };
+      return { icon: 'shapes', title: 'Nothing on the map yet', message: 'Start by drawing a site.', action };
+    }
+    return {
+      icon: 'radio',
+      title: 'No pins yet',
+      message: 'An asset shows here once a phone has heard its beacon.',
+    };
+  }
+
+  return <Banner {...notice()} style={styles.notice} />;
+}
+
+const useStyles = themedStyles((colors) => ({
+  notice: { marginHorizontal: space.lg, marginTop: space.sm, boxShadow: colors.floatingShadow },
+}));
