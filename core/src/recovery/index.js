@@ -1,2 +1,11 @@
-export { expectedAt, startRollCall, tallyRollCall, tickOff } from './rollCall.js';
+export {
+  describeTally,
+  expectedAt,
+  isPlainlyOutside,
+  startRollCall,
+  tallyRollCall,
+  tickOff,
+  unaccountedFor,
+  wasHeardByOthers,
+} from './rollCall.js';
 export { followTrend, pulseIntervalMs, SIGNAL_LOST_AFTER_MS, warmthOf } from './warmth.js';

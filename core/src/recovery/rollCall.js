@@ -1,5 +1,9 @@
 import { beaconKeyOf } from '../beacons/identity.js';
-import { siteContains } from '../geo/index.js';
+import { outlineOf, siteContains } from '../geo/outlines.js';
+import { formatNumber } from '../text.js';
+
+// From this near the fence, a phone still hears what is inside it.
+const EARSHOT_M = 30;
 
 /** An asset's own site is the smallest that holds it, so a yard also expects what is in its store room. */
 function isAt(site, { currentSiteId, lastLat, lastLng }) {
@@ -35,4 +39,21 @@ export function tallyRollCall({ expectedIds, heardAt }, assets) {
     found: heard.filter(({ id }) => expected.has(id)),
     unexpected: heard.filter(({ id }) => !expected.has(id)),
   };
+}
+
+/** Marking such an asset missing would tell everyone that it is found a moment later. */
+export const wasHeardByOthers = ({ lastSeenAt }, { startedAt }) => lastSeenAt > startedAt;
+
+/** Those of the assets not heard that are worth marking missing. */
+export const unaccountedFor = (notHeard, rollCall) =>
+  notHeard.filter((asset) => asset.missingSince == null && !wasHeardByOthers(asset, rollCall));
+
+/** "40 of 42 found". */
+export const describeTally = ({ found, notHeard }) =>
+  `${formatNumber(found.length)} of ${formatNumber(found.length + notHeard.length)} found`;
+
+/** Whether a fix lies outside a site by more than it could be wrong. */
+export function isPlainlyOutside(site, fix) {
+  const { contains, edgeDistanceM } = outlineOf(site);
+  return fix.accuracyM != null && !contains(fix) && edgeDistanceM(fix) > fix.accuracyM + EARSHOT_M;
 }

@@ -78,13 +78,14 @@ function tagLimitProblem(newTags, tags) {
 /**
  * What importing these entries would do to an organization's `assets` and `tags`, each `{ items, byId }`.
  * Every entry is in one of `added`, `changed`, `unchanged` and `skipped`. `writes` are the first two together,
- * in the file's order.
+ * in the file's order. Without `trustNames`, a row that shares only its name with an asset is a new one.
  */
-export function planImport(entries, { assets, tags }) {
+export function planImport(entries, { assets, tags, trustNames = true }) {
   const checked = withRepeatsRefused(entries);
   const readable = checked.filter(({ values }) => values);
   const namesOf = (record) => (record.tagIds ? tagNamesOf(record, tags.byId) : (record.tags ?? []));
-  const matches = matchEntries(readable, assets.items, (record) => keyOfTags(namesOf(record)));
+  const tagsKeyOf = (record) => keyOfTags(namesOf(record));
+  const matches = matchEntries(readable, assets.items, { tagsKeyOf, trustNames });
   const beaconHolders = indexByBeacon(assets.items);
 
   function refusalOf({ id, values }, { asset, editedAsset }) {
@@ -124,6 +125,7 @@ export function planImport(entries, { assets, tags }) {
     unchanged,
     skipped: skipped.sort((a, b) => a.row - b.row),
     newTags,
+    matchedByName: matches.filter(({ byNameAlone }) => byNameAlone).length,
     problem: tagLimitProblem(newTags, tags),
   };
 }

@@ -5,4 +5,4 @@ export { readEntries } from './entries.js';
 export { registerColumns } from './exportColumns.js';
 export { heldBeacon } from './heldBeacon.js';
 export { beaconTakenReason, planImport } from './importPlan.js';
-export { checkRegisterFile, matchColumns, readRegister, RegisterError } from './register.js';
+export { assetRowsOf, checkRegisterFile, matchColumns, readRegister, RegisterError } from './register.js';

@@ -26,58 +26,66 @@ const agree = (a, b) => !a || !b || a === b;
 const mayBeSame = (row, asset) => agree(row.serial, asset.serial) && agree(row.beacon, asset.beacon);
 
 /** The ways in which a row can be an asset, from the surest. Each gives a key, or none where it does not apply. */
-function waysToMatch(rows, assets) {
-  const counts = [rows, assets].map((list) => groupBy(list, ({ serial }) => serial));
+function sureWays(rows, assets) {
+  const bySerial = [rows, assets].map((list) => groupBy(list, ({ serial }) => serial));
   const identifies = (serial) =>
-    !RUNNING_NUMBER.test(serial) && counts.every((by) => by.get(serial)?.length === 1);
+    !RUNNING_NUMBER.test(serial) && bySerial.every((groups) => groups.get(serial)?.length === 1);
   return [
     { keyOf: ({ id, name }) => id && `${id}\n${name}` },
     { keyOf: ({ id }) => id },
     { keyOf: ({ name, beacon }) => beacon && `${name}\n${beacon}`, accepts: mayBeSame },
     { keyOf: ({ name, serial }) => serial && `${name}\n${serial}` },
     { keyOf: ({ serial }) => identifies(serial) && serial },
-    { keyOf: ({ name, serial, tags, notes }) => `${name}\n${serial}\n${tags}\n${notes}`, accepts: mayBeSame },
-    { keyOf: ({ name, serial }) => !serial && name, accepts: mayBeSame },
-    // A serial number on one side only. The keys keep apart the thousands of pairs that both have one.
-    { keyOf: ({ name, serial }, isRow) => `${name}\n${Boolean(serial) === isRow}`, accepts: mayBeSame },
   ];
 }
 
-/**
- * Pairs a register's entries with the assets that they describe, each at most once. Gives, in the entries'
- * order, `{ asset }`, or `{ newId }` for a new one, or `{ editedAsset }` for a row that made an asset which
- * has since been edited beyond recognition. A new id depends only on the row, so no repeat adds it twice.
- */
-export function matchEntries(entries, assets, tagsKeyOf) {
-  const rows = entries.map(({ id, values }) => ({ ...marksOf(id, values), tags: tagsKeyOf(values) }));
-  const stored = assets.map((asset) => ({ ...marksOf(asset.id, asset), tags: tagsKeyOf(asset), asset }));
-  const unpaired = new Map(stored.map((marks) => [marks.id, marks]));
+const WAYS_BY_NAME = [
+  ({ name, serial, tags, notes }) => !serial && `${name}\n${tags}\n${notes}`,
+  ({ name, serial }) => !serial && name,
+  // A serial number on one side only. The key keeps apart the thousands of pairs that both have one.
+  ({ name, serial }, isRow) => `${name}\n${Boolean(serial) === isRow}`,
+].map((keyOf) => ({ keyOf, accepts: mayBeSame, byNameAlone: true }));
 
-  for (const { keyOf, accepts = () => true } of waysToMatch(rows, stored)) {
-    const candidatesByKey = groupBy(unpaired.values(), (marks) => keyOf(marks, false));
-    for (const row of rows) {
-      const key = !row.match && keyOf(row, true);
-      const candidates = (key && candidatesByKey.get(key)) || [];
-      const at = candidates.findIndex((candidate) => accepts(row, candidate));
-      if (at < 0) continue;
-      const [{ id, asset }] = candidates.splice(at, 1);
-      row.match = { asset };
-      unpaired.delete(id);
-    }
+function pairUp(rows, unpaired, { keyOf, accepts = () => true, byNameAlone = false }) {
+  const candidatesByKey = groupBy(unpaired.values(), (marks) => keyOf(marks, false));
+  for (const row of rows) {
+    const key = !row.match && keyOf(row, true);
+    const candidates = (key && candidatesByKey.get(key)) || [];
+    const at = candidates.findIndex((candidate) => accepts(row, candidate));
+    if (at < 0) continue;
+    const [{ id, asset }] = candidates.splice(at, 1);
+    row.match = { asset, byNameAlone };
+    unpaired.delete(id);
   }
+}
 
-  const takenIds = new Set(stored.map(({ id }) => id));
+/** A new asset's id depends only on its row and on how many rows before it are the same. */
+function originMatcher(takenIds, unpaired) {
   const twinsSoFar = new Map();
-  function matchByOrigin({ name, serial, beacon }) {
+  return function matchByOrigin({ name, serial, beacon }) {
     const origin = `${name}\n${serial}\n${beacon}`;
     for (;;) {
       twinsSoFar.set(origin, (twinsSoFar.get(origin) ?? 0) + 1);
       const id = v5(`${origin}\n${twinsSoFar.get(origin)}`, ID_NAMESPACE);
       if (!takenIds.has(id)) return { newId: id };
-      const editedAsset = unpaired.get(id)?.asset;
-      if (editedAsset) return { editedAsset };
+      if (unpaired.has(id)) return { editedAsset: unpaired.get(id).asset, byNameAlone: !serial && !beacon };
     }
-  }
+  };
+}
+
+/**
+ * Pairs a register's entries with the assets that they describe, each at most once. Gives, in the entries'
+ * order, `{ asset }`, or `{ newId }` for a new one, or `{ editedAsset }` for a row that made an asset which
+ * has since been edited beyond recognition. `byNameAlone` marks a match that only `trustNames` allows.
+ */
+export function matchEntries(entries, assets, { tagsKeyOf, trustNames }) {
+  const rows = entries.map(({ id, values }) => ({ ...marksOf(id, values), tags: tagsKeyOf(values) }));
+  const stored = assets.map((asset) => ({ ...marksOf(asset.id, asset), tags: tagsKeyOf(asset), asset }));
+  const unpaired = new Map(stored.map((marks) => [marks.id, marks]));
+  const matchByOrigin = originMatcher(new Set(unpaired.keys()), trustNames ? unpaired : new Map());
+
+  for (const way of [...sureWays(rows, stored), ...(trustNames ? WAYS_BY_NAME : [])])
+    pairUp(rows, unpaired, way);
   return rows.map((row) => row.match ?? matchByOrigin(row));
 }
 

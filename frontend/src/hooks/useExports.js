@@ -20,7 +20,7 @@ export function useExport(describe) {
 
 /** `run(assets)`. */
 export function useExportAssets() {
-  const lookups = { sitesById: useSites().byId, tagsById: useTags().byId };
+  const lookups = { sitesById: useSites(({ byId }) => byId), tagsById: useTags(({ byId }) => byId) };
   return useExport((_, records) => ({
     title: 'Assets',
     columns: assetColumns(lookups, Date.now()),

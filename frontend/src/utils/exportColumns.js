@@ -72,3 +72,9 @@ export const rollCallColumns = (site, { heardAt, startedAt }, tagsById) => [
   ['Site', () => site.name],
   timeColumn('Roll call started', () => startedAt),
 ];
+
+export const SKIPPED_COLUMNS = [
+  ['Row', ({ row }) => row],
+  ['Name', ({ name }) => name],
+  ['Why it was skipped', ({ reason }) => reason],
+];

@@ -4,6 +4,8 @@ export { default as BlankSlate } from './BlankSlate';
 export { default as CardList } from './CardList';
 export { default as ChipRail } from './ChipRail';
 export { default as ChoiceChip } from './ChoiceChip';
+export { default as CountTabs } from './CountTabs';
+export { default as Dial } from './Dial';
 export { default as FactStrip } from './FactStrip';
 export { default as FieldError } from './FieldError';
 export { default as FormField } from './FormField';

@@ -1,0 +1,37 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useHapticPulse } from '../../hooks/useHapticPulse';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useWarmth } from '../../hooks/useWarmth';
+import { useWhereabouts } from '../../hooks/useWhereabouts';
+import ProblemBanner from '../scanning/ProblemBanner';
+import { Page, Row, Section, SwitchRow } from '../ui';
+import WarmthMeter from './WarmthMeter';
+
+export default function Finder({ asset }) {
+  const navigation = useNavigation();
+  const active = useIsFocused();
+  const reading = useWarmth(asset, active);
+  const { place, seen } = useWhereabouts(asset);
+  const [vibrates, setVibrates] = useState(true);
+  useHapticPulse(active && vibrates ? reading.warmth : null);
+  useKeepAwake(active);
+
+  return (
+    <Page scroll title="Find it" subtitle={asset.name} onBack={navigation.goBack}>
+      {reading.problem && <ProblemBanner problem={reading.problem} />}
+      <WarmthMeter {...reading} />
+      <Section>
+        {seen && (
+          <Row
+            icon="map"
+            label={`Last seen ${seen}`}
+            detail={place}
+            onPress={() => navigation.navigate('Map', { assetId: asset.id })}
+          />
+        )}
+        <SwitchRow icon="pulse" label="Vibrate" value={vibrates} onChange={setVibrates} />
+      </Section>
+    </Page>
+  );
+}
