@@ -2,6 +2,7 @@ import 'leaflet/dist/leaflet.css';
 import { wrapLongitude, ZOOM } from '@picket/core';
 import L from 'leaflet';
 import { useCallback, useEffect, useImperativeHandle, useState } from 'react';
+import { drawWorld } from '../../world/index.js';
 import { LeafletMarker, LeafletShape } from './layers.js';
 
 const FILL = { position: 'absolute', inset: 0, zIndex: 0, font: 'inherit', outline: 'none' };
@@ -29,6 +30,8 @@ function createLeaflet(element, { center, zoom }, interactive) {
 export default function LeafletSurface({
   ref,
   initialCamera,
+  satellite,
+  dark,
   interactive,
   shapes,
   markers,
@@ -58,6 +61,11 @@ export default function LeafletSurface({
   useImperativeHandle(ref, () => ({ moveTo: ({ center, zoom }) => leaflet.setView(center, zoom) }), [
     leaflet,
   ]);
+
+  useEffect(
+    () => (leaflet ? drawWorld(leaflet, { satellite, dark }) : undefined),
+    [leaflet, satellite, dark],
+  );
 
   useEffect(() => {
     if (leaflet) onLoad();
