@@ -1,0 +1,81 @@
+// One document holds one upload. Each asset's sightings are a JSON string in the `sightings` map: it encodes
+// far faster than nested maps, and a query can fetch one asset's alone.
+import { chunk, LIMITS } from '@picket/core';
+import { FieldPath, Timestamp } from 'firebase-admin/firestore';
+import { digest } from '../digest.js';
+import { pagesOf } from './pages.js';
+
+const ASSETS_PER_QUERY = 30;
+// A few more than are shown, since the last of them only prove that nothing newer is left.
+const HISTORY_PAGE = LIMITS.sightingsShown + 10;
+
+const sightingsField = (assetId) => new FieldPath('sightings', assetId);
+
+/** The same sightings from the same device always name the same document. */
+export function scanRefFor(org, device, records) {
+  const ids = records.map((record) => (typeof record?.id === 'string' ? record.id : ''));
+  return org.scans.doc(digest(device.id, ids.sort()));
+}
+
+/** Stages an upload's sightings, given by asset id. The commit fails if the upload is already stored. */
+export function stageScan({ org, now }, batch, { ref, device, byAsset, siteNames }) {
+  const encode = (sightings) => JSON.stringify(sightings.map(({ key, ...sighting }) => sighting));
+  batch.create(ref, {
+    id: ref.id,
+    orgId: org.id,
+    deviceId: device.id,
+    receivedAt: Timestamp.fromMillis(now),
+    newestSeenAt: Timestamp.fromMillis(Math.max(...[...byAsset.values()].flat().map(({ seenAt }) => seenAt))),
+    assetIds: [...byAsset.keys()],
+    siteNames,
+    sightings: Object.fromEntries([...byAsset].map(([assetId, sightings]) => [assetId, encode(sightings)])),
+  });
+}
+
+function sightingsIn(scan, asset) {
+  // An asset that is deleted and imported again has its old id, but not its old history.
+  if (scan.createTime < asset.createTime) return [];
+  return JSON.parse(scan.get(sightingsField(asset.id)) ?? '[]');
+}
+
+/** A Map from each asset's id to the time of its newest stored sighting, or to `after` if none is later. */
+export async function readNewestTimes(org, assets, after) {
+  const timesOf = async (group) => {
+    const ids = group.map(({ id }) => id);
+    const { docs } = await org.scans
+      .where('assetIds', 'array-contains-any', ids)
+      .where('newestSeenAt', '>', Timestamp.fromMillis(after))
+      .orderBy('newestSeenAt', 'desc')
+      .select(...ids.map(sightingsField))
+      .get();
+    return group.map((asset) => [
+      asset.id,
+      docs
+        .flatMap((scan) => sightingsIn(scan, asset))
+        .reduce((time, { seenAt }) => Math.max(time, seenAt), after),
+    ]);
+  };
+  return new Map((await Promise.all(chunk(assets, ASSETS_PER_QUERY).map(timesOf))).flat());
+}
+
+/** An asset's latest sightings, newest first. Uploads overlap in time, so they are merged. */
+export async function readLatestSightings(org, asset) {
+  const scans = org.scans
+    .where('assetIds', 'array-contains', asset.id)
+    .orderBy('newestSeenAt', 'desc')
+    .select('receivedAt', 'newestSeenAt', 'siteNames', sightingsField(asset.id));
+  const byId = new Map();
+  let latest = [];
+  for await (const page of pagesOf(scans, HISTORY_PAGE)) {
+    for (const scan of page) {
+      const shared = { assetId: asset.id, receivedAt: scan.get('receivedAt').toMillis() };
+      const siteNames = scan.get('siteNames');
+      for (const sighting of sightingsIn(scan, asset)) {
+        byId.set(sighting.id, { ...sighting, ...shared, siteName: siteNames[sighting.siteId] ?? null });
+      }
+    }
+    latest = [...byId.values()].sort((a, b) => b.seenAt - a.seenAt).slice(0, LIMITS.sightingsShown);
+    if (latest[LIMITS.sightingsShown - 1]?.seenAt >= page.at(-1).get('newestSeenAt').toMillis()) break;
+  }
+  return latest;
+}

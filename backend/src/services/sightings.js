@@ -1,0 +1,97 @@
+import { beaconKeyOf, canSee, groupBy, indexSites, screenUpload } from '@picket/core';
+import { readCatalog } from '../db/catalog.js';
+import { commitOptimistically } from '../db/conflicts.js';
+import { readLatestSightings, scanRefFor, stageScan } from '../db/scans.js';
+import { deviceSignedOut, notFound } from '../errors.js';
+import { stageAlerts } from './alerts.js';
+import { authenticateDevice, stageLastScan } from './devices.js';
+import { evaluateAssets, stageOutcome } from './evaluation.js';
+import { siteNameOf } from './movements.js';
+import { stageSiteReports } from './siteReports.js';
+
+const BEACON_FIELDS = ['beaconUuid', 'beaconMajor', 'beaconMinor'];
+const ASSET_FIELDS = [...BEACON_FIELDS, 'name', 'tagIds', 'status', 'tracking', 'missingSince'];
+
+/** The assets that these sightings are of. One that changed its beacon a moment ago is left out. */
+async function readHeardAssets({ db, org }, links, byBeacon) {
+  const keys = [...byBeacon.keys()].filter((key) => links.has(key));
+  if (keys.length === 0) return [];
+  // In one order everywhere, so that overlapping commits queue instead of blocking each other.
+  const refs = keys.sort().map((key) => org.assets.doc(links.get(key)));
+  const assets = await db.getAll(...refs, { fieldMask: ASSET_FIELDS });
+  return assets
+    .map((asset, i) => ({ asset, key: keys[i] }))
+    .filter(({ asset, key }) => asset.exists && beaconKeyOf(asset.data()) === key);
+}
+
+/** Each asset's sightings with the site that they lie in, and when each site was last heard from. */
+function locateSightings({ sites }, heard, byBeacon) {
+  const index = indexSites(sites);
+  const heardAt = new Map();
+  const locate = (sighting) => {
+    const siteIds = index.idsAround(sighting);
+    for (const id of siteIds) heardAt.set(id, Math.max(heardAt.get(id) ?? 0, sighting.seenAt));
+    return { ...sighting, siteId: siteIds[0] ?? null };
+  };
+  return {
+    heardAt,
+    byAsset: new Map(heard.map(({ asset, key }) => [asset.id, byBeacon.get(key).map(locate)])),
+  };
+}
+
+function receiptFor({ sightings, rejected }, linkedKeys, catalog) {
+  const unlinked = sightings.filter(({ key }) => !linkedKeys.has(key));
+  return {
+    accepted: sightings.length - unlinked.length,
+    rejected: [...rejected, ...unlinked.map(({ id }) => ({ id, reason: 'beacon_not_linked' }))],
+    catalogVersion: catalog.version,
+  };
+}
+
+/** Reads what an upload touches and stages all that follows from it: the whole upload is one commit. */
+async function stageUpload(ctx, batch, { device, scanRef, screened }) {
+  const [organization, scan] = await ctx.db.getAll(ctx.org.doc, scanRef, {
+    fieldMask: ['catalogVersion', 'timeZone'],
+  });
+  if (!organization.exists) throw deviceSignedOut();
+  const catalog = await readCatalog(ctx.org, organization.get('catalogVersion'));
+  if (scan.exists) return { answer: receiptFor(screened, catalog.links, catalog) };
+
+  const byBeacon = groupBy(screened.sightings, ({ key }) => key);
+  const heard = await readHeardAssets(ctx, catalog.links, byBeacon);
+  const answer = receiptFor(screened, new Set(heard.map(({ key }) => key)), catalog);
+  if (heard.length === 0) return { answer };
+
+  const world = { sites: catalog.sites, timeZone: organization.get('timeZone') };
+  const { byAsset, heardAt } = locateSightings(world, heard, byBeacon);
+  const [outcomes] = await Promise.all([
+    evaluateAssets(
+      ctx,
+      world,
+      heard.map(({ asset }) => asset),
+      byAsset,
+    ),
+    stageSiteReports(ctx, batch, catalog, heardAt),
+  ]);
+
+  const alerts = outcomes.flatMap((outcome) => stageOutcome(ctx, batch, world, outcome));
+  stageAlerts(ctx, batch, { groupId: scanRef.id, alerts });
+  const siteNames = Object.fromEntries([...heardAt.keys()].map((id) => [id, siteNameOf(world, id)]));
+  stageScan(ctx, batch, { ref: scanRef, device, byAsset, siteNames });
+  stageLastScan(ctx, batch, device);
+  return { staged: true, answer };
+}
+
+export async function reportSightings(callerCtx, upload) {
+  const { org, device } = await authenticateDevice(callerCtx, upload);
+  const ctx = { ...callerCtx, org };
+  const scanRef = scanRefFor(org, device, upload.sightings);
+  const screened = screenUpload(upload, ctx.now);
+  return commitOptimistically(ctx, (batch) => stageUpload(ctx, batch, { device, scanRef, screened }));
+}
+
+export async function listSightings({ org, member }, { assetId }) {
+  const asset = await org.assets.doc(assetId).get();
+  if (!asset.exists || !canSee(member, asset.data())) throw notFound('That asset no longer exists');
+  return { sightings: await readLatestSightings(org, asset) };
+}
