@@ -6,8 +6,9 @@ const LAST_MAPPED_LATITUDE = 85;
 
 const UNREADABLE = 'Enter a latitude and a longitude, such as 41.8781, -87.6298';
 const AXES = { n: 'lat', s: 'lat', e: 'lng', w: 'lng' };
-const TOKEN = /([+-] ?)?(\d+(?:\.\d+)?|\.\d+) ?(°)?|[a-z]+|[,;/|]/g;
-const HALF = /^,*L?(H[nDS]n{0,2}|[nDS]n{0,2}H?),*$/;
+const UNITS = { '°': 'D', "'": 'm' };
+const TOKEN = /([+-] ?)?(\d+(?:\.\d+)?|\.\d+) ?([°'])?|[a-z]+|[,;/|]/g;
+const HALF = /^L?(H[nDS][nm]{0,2}|[nDS][nm]{0,2}H?),*$/;
 
 // A dropped pin comes before the middle of the view, which a link also holds.
 const PAIRS_IN_LINKS = [
@@ -18,9 +19,9 @@ const PAIRS_IN_LINKS = [
   /map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/,
 ];
 
-/** Kinds: n a number, D one marked as degrees, S a signed one, H a hemisphere, L a label, and a comma. */
-function readToken([text, sign, digits, degreeMark]) {
-  if (digits) return { kind: degreeMark ? 'D' : sign ? 'S' : 'n', digits, negative: sign?.[0] === '-' };
+/** Kinds: D degrees, m minutes, S a signed number, n any other, H a hemisphere, L a label, and a comma. */
+function readToken([text, sign, digits, unit]) {
+  if (digits) return { kind: UNITS[unit] ?? (sign ? 'S' : 'n'), digits, negative: sign?.[0] === '-' };
   if (/^(n|north|s|south|e|east|w|west)$/.test(text)) {
     return { kind: 'H', axis: AXES[text[0]], negative: 'sw'.includes(text[0]) };
   }
@@ -30,7 +31,10 @@ function readToken([text, sign, digits, degreeMark]) {
 }
 
 function tokensOf(line) {
-  const plain = line.replace(/[\u2010-\u2015\u2212]/g, '-').replace(/[º˚]|deg(rees)?/g, '°');
+  const plain = line
+    .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/[º˚]|deg(rees)?/g, '°')
+    .replace(/[’′´]/g, "'");
   const pointed = /\.\d/.test(plain) ? plain : plain.replace(/(\d+),(\d+)/g, '$1.$2');
   return [...pointed.matchAll(TOKEN)].map(readToken);
 }
@@ -58,11 +62,11 @@ function readAngle(tokens) {
   };
 }
 
-/** Every way to cut the tokens into two angles. Bare numbers must cut evenly: "1 41.8 -87.6" is no position. */
+/** Every way to cut the tokens into two angles written alike: "1 41.8 -87.6" and "41 52.5 N" have none. */
 function readings(tokens) {
   return tokens
     .map((_, cut) => [readAngle(tokens.slice(0, cut)), readAngle(tokens.slice(cut))])
-    .filter(([a, b]) => a && b && (a.partCount === b.partCount || (a.marked && b.marked)));
+    .filter(([a, b]) => a && b && a.marked === b.marked && (a.marked || a.partCount === b.partCount));
 }
 
 function readPoint(line) {
@@ -88,6 +92,9 @@ function readPoint(line) {
 /** A heading such as "Longitude, Latitude" says that the columns under it are the other way round. */
 const namesLongitudeFirst = (line) => /\b(lng|lon|long|longitude)\b.*\blat/.test(line);
 
+/** Words, perhaps with a plot number or a year, and nothing like an angle. */
+const isTitle = (line) => !/°|\d[.,]\d|:\/\//.test(line) && tokensOf(line).some(({ kind }) => kind === '?');
+
 /** Reads positions as people type or paste them, one a line. Gives `{ points }` or `{ problem }`. */
 export function parseCoordinates(text) {
   const tooMany = { problem: BOUNDARY_PROBLEMS.tooMany };
@@ -96,7 +103,8 @@ export function parseCoordinates(text) {
     .toLowerCase()
     .split(/\r\n?|\n/)
     .map((line, i) => ({ line: line.trim(), number: i + 1 }));
-  const lines = all.filter(({ line }) => /\d/.test(line));
+  const start = all.findIndex(({ line }) => /\d/.test(line) && !isTitle(line));
+  const lines = all.filter(({ line }, i) => i >= start && /\d/.test(line));
   if (lines.length === 0) return { problem: UNREADABLE };
   // A ring may repeat its first point at the end.
   if (lines.length > LIMITS.corners.max + 1) return tooMany;

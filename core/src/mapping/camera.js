@@ -13,7 +13,7 @@ export const ZOOM = { min: 2, street: 17, fitted: 19, max: 21 };
 export const worldSizeAt = (zoom) => TILE_POINTS * 2 ** zoom;
 
 /** A difference of two world x positions, taken the short way round the globe. */
-export const shortWayRound = (dx) => dx - Math.round(dx);
+const shortWayRound = (dx) => dx - Math.round(dx);
 
 export function toWorld({ lat, lng }) {
   const sine = Math.sin(Math.max(-LAST_LATITUDE, Math.min(LAST_LATITUDE, lat)) * RADIANS);

@@ -1,6 +1,6 @@
 import { perRecord } from '../assets/perRecord.js';
 import { statusAt } from '../tracking/status.js';
-import { cameraFitting, fromWorld, shortWayRound, toWorld, worldSizeAt } from './camera.js';
+import { cameraFitting, fromWorld, toWorld, worldSizeAt } from './camera.js';
 
 /** A phone's map stutters with more markers than this. */
 export const MOST_MARKERS = 150;
@@ -37,15 +37,16 @@ function gatherCells(pins, view, cellSize) {
   const [firstColumn, columns] = cellsAround(middle.x, view.width);
   const [firstRow, rows] = cellsAround(middle.y, view.height);
 
-  const cells = new Array(columns * rows);
+  const [west, east] = [middle.x - 0.5, middle.x + 0.5];
+  const cells = new Array(columns * rows).fill(null);
+  // Phones interpret this loop, so it makes no call that it can do without.
   for (let i = 0; i < pins.length; i++) {
     const pin = pins[i];
-    const row = Math.floor(pin.y / cellSize) - firstRow;
-    if (row < 0 || row >= rows) continue;
-    const x = middle.x + shortWayRound(pin.x - middle.x);
-    const column = Math.floor(x / cellSize) - firstColumn;
-    if (column < 0 || column >= columns) continue;
-    const cell = (cells[row * columns + column] ??= { pins: [], sumX: 0, sumY: 0 });
+    const x = pin.x < west ? pin.x + 1 : pin.x > east ? pin.x - 1 : pin.x;
+    const row = pin.y / cellSize - firstRow;
+    const column = x / cellSize - firstColumn;
+    if (row < 0 || row >= rows || column < 0 || column >= columns) continue;
+    const cell = (cells[(row | 0) * columns + (column | 0)] ??= { pins: [], sumX: 0, sumY: 0 });
     cell.pins.push(pin);
     cell.sumX += x;
     cell.sumY += pin.y;
@@ -67,14 +68,14 @@ function mergeNeighbours(cells, spacing) {
 }
 
 function describeCluster({ pins, x, y }) {
-  const counts = {};
-  let { id } = pins[0];
+  let [onSite, offSite] = [0, 0];
   for (let i = 0; i < pins.length; i++) {
-    const pin = pins[i];
-    counts[pin.status] = (counts[pin.status] ?? 0) + 1;
-    if (pin.id < id) id = pin.id;
+    const { status } = pins[i];
+    if (status === 'on_site') onSite += 1;
+    else if (status === 'off_site') offSite += 1;
   }
-  return { id, pins, counts, point: pins.length === 1 ? pins[0].point : fromWorld({ x, y }) };
+  const counts = { on_site: onSite, off_site: offSite, unknown: pins.length - onSite - offSite };
+  return { id: pins[0].id, pins, counts, point: pins.length === 1 ? pins[0].point : fromWorld({ x, y }) };
 }
 
 /** The markers for a view, each `{ id, point, pins, counts }`, where `counts` is by status. */
