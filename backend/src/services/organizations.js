@@ -1,5 +1,6 @@
 import { FORMAT_VERSION } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
+import { stageCatalogChange } from '../db/catalogVersion.js';
 import { orgRefs } from '../db/refs.js';
 
 /** Stages a new organization and gives its refs. */
@@ -14,4 +15,13 @@ export function stageOrganization({ db, now }, writer, { name, timeZone }) {
     formatVersion: FORMAT_VERSION,
   });
   return org;
+}
+
+export async function saveOrganization(ctx, { name, timeZone }) {
+  const { db, org } = ctx;
+  await db.runTransaction(async (transaction) => {
+    const stored = await transaction.get(org.doc);
+    transaction.update(org.doc, { name, timeZone });
+    if (stored.get('timeZone') !== timeZone) stageCatalogChange(transaction, org);
+  });
 }

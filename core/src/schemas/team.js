@@ -50,20 +50,13 @@ const timeZoneField = z
   .string(BAD_TIME_ZONE)
   .trim()
   .max(TIME_ZONE_LENGTH, BAD_TIME_ZONE)
-  .regex(/^[a-z]/i, BAD_TIME_ZONE)
+  // Abbreviations are ambiguous: Intl takes BST for Bangladesh.
+  .regex(/\/|^utc$/i, BAD_TIME_ZONE)
   .transform((name) => knownTimeZone(name.replaceAll(' ', '_')))
   .pipe(z.string(BAD_TIME_ZONE));
 
-/** The addresses in a typed list, a spreadsheet's column, or a mail client's `"Lee, Sam" <sam@…>; …`. */
-function addressesIn(text) {
-  return text
-    .replace(/"[^"@]*"/g, '')
-    .split(/[,;\r\n]/)
-    .flatMap(
-      (entry) => entry.match(/<[^<>]*>/g)?.map((inBrackets) => inBrackets.slice(1, -1)) ?? entry.split(/\s/),
-    )
-    .filter(Boolean);
-}
+/** The words of a pasted list that are addresses, or were meant to be. Names and headings are passed over. */
+const addressesIn = (text) => text.split(/[\s,;<>"()]+/).filter((word) => /@|\w\.\w\w/.test(word));
 
 const addressListField = z
   .string(BAD_EMAIL)

@@ -1,27 +1,36 @@
 import { countOf, organizationDeletionSchema, passwordCheckSchema } from '@picket/core';
+import { use } from 'react';
 import { deleteOrganization } from '../../api/organization';
 import { PASSWORD_FIELD, thenFocus } from '../../components/auth/fieldKinds';
 import { Banner, FormField, Page, SaveBar, Stack } from '../../components/ui';
 import { useAnnounce } from '../../context/FeedbackContext';
 import { useAssets, useSites } from '../../context/OrgDataContext';
-import { useOrganization, useSession } from '../../context/SessionContext';
+import { SessionContext, useOrganization } from '../../context/SessionContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 const schema = organizationDeletionSchema.extend(passwordCheckSchema.shape);
+
+function untilMembershipEnds(session, work) {
+  let stopWatching;
+  const ended = new Promise((resolve) => {
+    stopWatching = session.subscribe(({ phase }) => phase === 'noMembership' && resolve());
+  });
+  return Promise.race([work, ended]).finally(stopWatching);
+}
 
 export default function DeleteOrganizationScreen({ navigation }) {
   const { name } = useOrganization();
   const assets = countOf(useAssets().items.length, 'asset');
   const sites = countOf(useSites().items.length, 'site');
-  const signOut = useSession((session) => session.signOut);
+  const session = use(SessionContext);
   const announce = useAnnounce();
   const form = useSaveForm({
     schema,
     defaults: { name: '', password: '' },
-    // This screen goes with the membership, before the answer comes, so nothing is left for onSaved.
+    // Members go first and the rest can take minutes, which the server finishes alone.
     async save(firebase, proof) {
-      await deleteOrganization(firebase, proof);
-      await signOut();
+      await untilMembershipEnds(session, deleteOrganization(firebase, proof));
+      await session.getState().signOut();
       announce(`${name} is deleted`);
     },
     failureMessage: "Couldn't delete, retry",

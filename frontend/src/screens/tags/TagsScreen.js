@@ -48,6 +48,7 @@ export default function TagsScreen({ navigation }) {
   ];
   const head = (
     <Stack>
+      <OfflineBar list={tags} />
       <Words variant="small" tone="muted">
         {PURPOSE}
       </Words>
@@ -71,7 +72,6 @@ export default function TagsScreen({ navigation }) {
       actions={tags.items.length > 0 && <ActionButton size="small" {...newTag} />}
     >
       <WhenLoaded what="tags" sources={[tags]}>
-        <OfflineBar list={tags} />
         {tags.items.length === 0 ? (
           <BlankSlate icon="pricetags" title="No tags yet" message={PURPOSE} action={newTag} />
         ) : (

@@ -1,0 +1,41 @@
+/** Every document under a database or a document, by path, found without knowing any collection's name. */
+export async function everyDocument(parent) {
+  const found = {};
+  async function walk(above) {
+    const collections = await above.listCollections();
+    await Promise.all(
+      collections.map(async (collection) => {
+        // listDocuments also gives deleted documents that still have something beneath them.
+        const [{ docs }, refs] = await Promise.all([collection.get(), collection.listDocuments()]);
+        for (const document of docs) found[document.ref.path] = document.data();
+        await Promise.all(refs.map(walk));
+      }),
+    );
+  }
+  await walk(parent);
+  return found;
+}
+
+/** The paths of the documents that hold a text, in their own path or anywhere in their data. */
+export function pathsHolding(documents, text) {
+  return Object.entries(documents)
+    .filter((entry) => JSON.stringify(entry).includes(text))
+    .map(([path]) => path);
+}
+
+export const dataOf = async (ref) => (await ref.get()).data();
+
+export const countIn = async (query) => (await query.count().get()).data().count;
+
+/** Makes a backend's batch commits fail from the `nth` on, as if its process had died. Gives the cure. */
+export function failCommitsFrom({ db }, nth) {
+  const makeBatch = db.batch.bind(db);
+  let commits = 0;
+  db.batch = () => {
+    const batch = makeBatch();
+    const commit = batch.commit.bind(batch);
+    batch.commit = () => ((commits += 1) < nth ? commit() : Promise.reject(new Error('Cut short')));
+    return batch;
+  };
+  return () => delete db.batch;
+}
