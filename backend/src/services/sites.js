@@ -2,7 +2,12 @@ import { isDeepStrictEqual } from 'node:util';
 import { formatNumber, LIMITS, SITE_DEFAULTS, siteSchema } from '@picket/core';
 import { stageCatalogChange } from '../db/catalogVersion.js';
 import { blocked, notFound } from '../errors.js';
+import { placeAssets } from '../jobs/sites.js';
 import { validate } from '../middleware/validate.js';
+import { stageJob } from './jobs.js';
+
+// These decide where an asset is, or when its reminder is due.
+const PLACING_FIELDS = ['shape', 'vertices', 'center', 'radiusM', 'cooldownMin', 'alertHours'];
 
 async function requireRoomForSite(org, transaction) {
   const { count } = (await transaction.get(org.sites.count())).data();
@@ -14,12 +19,12 @@ export async function saveSite(ctx, { id, draftId, ...edits }) {
   const { db, org } = ctx;
   const ref = org.sites.doc(id ?? draftId ?? org.sites.doc().id);
 
-  await db.runTransaction(async (transaction) => {
+  const finishPlacing = await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(ref)).data();
     if (id && !stored) throw notFound('This site has been deleted');
     const site = validate(siteSchema, { ...SITE_DEFAULTS, ...stored, ...edits });
     const changed = (field) => !isDeepStrictEqual(site[field], stored?.[field]);
-    if (!Object.keys(site).some(changed)) return;
+    if (!Object.keys(site).some(changed)) return null;
 
     if (stored) {
       transaction.update(ref, site);
@@ -28,8 +33,10 @@ export async function saveSite(ctx, { id, draftId, ...edits }) {
       transaction.create(ref, { ...site, id: ref.id, orgId: org.id, lastReportAt: null });
     }
     stageCatalogChange(transaction, org);
+    return PLACING_FIELDS.some(changed) ? stageJob(ctx, transaction, placeAssets, {}) : null;
   });
 
+  await finishPlacing?.();
   return { id: ref.id };
 }
 
@@ -39,5 +46,7 @@ export async function deleteSite(ctx, { id }) {
   if (!(await ref.get()).exists) return;
   const batch = ctx.db.batch().delete(ref);
   stageCatalogChange(batch, ctx.org);
+  const finishPlacing = stageJob(ctx, batch, placeAssets, {});
   await batch.commit();
+  await finishPlacing();
 }

@@ -1,4 +1,4 @@
-import { cameraSplitting, extentOf, isInView, siteAreaM2, siteContains, ZOOM } from '@picket/core';
+import { cameraSplitting, extentOf, indexSites, isInView, ZOOM } from '@picket/core';
 import { useIsFocused } from '@react-navigation/native';
 import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -79,10 +79,8 @@ export function useAssetMap({ shown, filters, isFiltered }, { assetId, siteId } 
   );
 
   function tapGround(point) {
-    const [smallest] = sites
-      .filter((site) => siteContains(site, point))
-      .sort((a, b) => siteAreaM2(a) - siteAreaM2(b));
-    pick(smallest && !choice ? { siteId: smallest.id } : null);
+    const [smallest] = indexSites(sites).idsAround(point);
+    pick(choice ? null : { siteId: smallest });
   }
 
   async function showMe() {
