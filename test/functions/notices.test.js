@@ -1,8 +1,7 @@
 import { EVENING, startDeliveryRig } from '../support/delivery.js';
 import { MINUTE_MS } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
-import { stageReminders } from '../../backend/src/services/alerts.js';
-import { raiseAlerts } from '../support/alerts.js';
+import { raiseAlerts, remindOf } from '../support/alerts.js';
 
 const TOOL = { tagIds: ['tools'] };
 
@@ -106,9 +105,7 @@ test('a reminder opens the earlier alert, shows on it and tells of the latest po
     .doc('drill')
     .set({ tagIds: [], lastLat: 42.5, lastLng: -88.25, lastAccuracyM: 5, lastSeenAt });
   rig.backend.now += 15 * MINUTE_MS;
-  const batch = rig.backend.db.batch();
-  stageReminders(rig.backend.context({ org: rig.org }), batch, { alertIds: ids });
-  await batch.commit();
+  await remindOf(rig, ids);
   await rig.deliver();
 
   expect(rig.pushesTo(rig.admin)[1]).toMatchObject({

@@ -1,6 +1,7 @@
 import '../../dev/localEnvironment.js';
 import { randomUUID } from 'node:crypto';
-import { alertIdOf, stageAlerts } from '../../backend/src/services/alerts.js';
+import { alertIdOf, stageAlerts, stageReminders } from '../../backend/src/services/alerts.js';
+import { ORIGIN } from '../../dev/world/origin.js';
 
 const PLAIN_ALERT = {
   type: 'left',
@@ -8,8 +9,7 @@ const PLAIN_ALERT = {
   tagIds: [],
   siteId: 'north-yard',
   siteName: 'North Yard',
-  lat: 41.8781,
-  lng: -87.6298,
+  ...ORIGIN,
   accuracyM: 8,
 };
 
@@ -22,4 +22,14 @@ export async function raiseAlerts({ backend, org }, differences = [{}]) {
   stageAlerts(ctx, batch, { groupId, alerts });
   await batch.commit();
   return { groupId, ids: alerts.map(alertIdOf) };
+}
+
+/** The differences for `count` tools that move together, named "Tool 1" and so on. */
+export const vanLoad = (count, shared) =>
+  Array.from({ length: count }, (_, index) => ({ assetName: `Tool ${index + 1}`, ...shared }));
+
+export async function remindOf({ backend, org }, alertIds) {
+  const batch = backend.db.batch();
+  stageReminders(backend.context({ org }), batch, { alertIds });
+  await batch.commit();
 }

@@ -1,3 +1,4 @@
+import { sortByName } from '../assets/order.js';
 import { groupBy, unique } from '../lists.js';
 import { countOf, formatNumber } from '../text.js';
 
@@ -61,9 +62,9 @@ function headlineOf(trips) {
 
   return parts
     .map((part, index) => {
-      const [{ kind, place, assetName }] = part;
+      const [{ kind, place, name }] = part;
       const count = index === 0 ? countOf(part.length, 'asset') : formatNumber(part.length);
-      const phrase = `${trips.length === 1 ? assetName : count} ${SHORT_PHRASES[kind](part.length)}`;
+      const phrase = `${trips.length === 1 ? name : count} ${SHORT_PHRASES[kind](part.length)}`;
       if (inFull) return `${phrase} ${place}`;
       if (kind !== 'left') return phrase;
       const places = unique(part.map((trip) => trip.place));
@@ -78,9 +79,9 @@ function headlineOf(trips) {
  */
 export function storyOf(alerts) {
   const byAsset = groupBy([...alerts].sort(inOrderOfEvents), ({ assetId }) => assetId);
-  const trips = [...byAsset]
-    .map(([assetId, own]) => ({ assetId, assetName: own.at(-1).assetName, alerts: own, ...outcomeOf(own) }))
-    .sort((a, b) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind) || a.assetName.localeCompare(b.assetName));
+  const trips = sortByName(
+    [...byAsset].map(([id, own]) => ({ id, name: own.at(-1).assetName, alerts: own, ...outcomeOf(own) })),
+  ).sort((a, b) => KINDS.indexOf(a.kind) - KINDS.indexOf(b.kind));
   return { kind: trips[0].kind, headline: headlineOf(trips), trips };
 }
 

@@ -43,8 +43,8 @@ function listOf({ trips, times, reminder }, together) {
     ),
   );
   const alike = unique(details).length === 1 && trips[0].alerts.length === 1;
-  const items = trips.map(({ assetName, sighting }, index) => ({
-    title: assetName,
+  const items = trips.map(({ name, sighting }, index) => ({
+    title: name,
     detail: alike ? undefined : details[index],
     link: together ? undefined : { label: 'Map', href: mapLinkTo(sighting) },
   }));
@@ -64,7 +64,7 @@ export function alertMail(notice, { openAppUrl }) {
     subject: `${headline} (${times.full(notice.leftAt ?? notice.at)})`,
     preview:
       trips.length > 1
-        ? nameSome(trips.map(({ assetName }) => assetName))
+        ? nameSome(trips.map(({ name }) => name))
         : `Last position ${formatCoordinates(trips[0].sighting)}`,
     organizationName,
     badge: { label, tone },

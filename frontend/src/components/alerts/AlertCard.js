@@ -14,7 +14,7 @@ function AlertCard({ fold, onOpen }) {
   const { open, busy, run: acknowledge } = useAcknowledge(fold.alerts);
   const { kind, headline, trips } = storyOf(fold.alerts);
   const { label, icon, tone } = ALERT_LOOKS[kind];
-  const names = trips.map(({ assetName }) => assetName);
+  const names = trips.map(({ name }) => name);
   const reminded = fold.alerts.find(({ remindedAt }) => remindedAt);
 
   function onPress() {

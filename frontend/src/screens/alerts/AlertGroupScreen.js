@@ -1,4 +1,4 @@
-import { foldAlerts, inOrderOfEvents } from '@picket/core';
+import { foldAlerts, inOrderOfEvents, sortByName } from '@picket/core';
 import { useCallback, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import AlertHero from '../../components/alerts/AlertHero';
@@ -11,12 +11,13 @@ import { useSites } from '../../context/OrgDataContext';
 import { useAlertGroup } from '../../hooks/useAlerts';
 import { space } from '../../theme';
 
-const newestThenByName = (a, b) => inOrderOfEvents(b, a) || a.assetName.localeCompare(b.assetName);
-
 /** A notice opens its whole group. A card in the list opens only the movement that holds the alert `foldOf`. */
 function chosenAlerts(group, foldOf) {
   const fold = foldOf && foldAlerts(group).find(({ alerts }) => alerts.some(({ id }) => id === foldOf));
-  return [...(fold?.alerts ?? group)].sort(newestThenByName);
+  const named = (fold?.alerts ?? group).map((alert) => ({ id: alert.id, name: alert.assetName, alert }));
+  return sortByName(named)
+    .map(({ alert }) => alert)
+    .sort((a, b) => inOrderOfEvents(b, a));
 }
 
 export default function AlertGroupScreen({ route, navigation }) {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import AlertFeed from '../../components/alerts/AlertFeed';
 import AlertFilters from '../../components/alerts/AlertFilters';
 import ChannelBanner from '../../components/alerts/ChannelBanner';
+import ExportAlertsButton from '../../components/alerts/ExportAlertsButton';
 import OfflineBar from '../../components/assets/OfflineBar';
 import ScanningBanner from '../../components/scanning/ScanningBanner';
 import { Page } from '../../components/ui';
@@ -20,7 +21,7 @@ export default function AlertsScreen() {
   if (filters.siteId && !sites.byId.has(filters.siteId)) setFilters({ ...filters, siteId: null });
 
   return (
-    <Page title="Alerts">
+    <Page title="Alerts" actions={<ExportAlertsButton filters={filters} />}>
       <ScanningBanner style={styles.banner} />
       <OfflineBar list={sites} style={styles.banner} />
       {isAdmin && <ChannelBanner style={styles.banner} />}
