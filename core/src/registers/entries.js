@@ -47,10 +47,11 @@ function shapeProblem({ cells, top, id, name, serial }) {
     return 'It has more cells than the first row. Put quotation marks around text that holds a separator.';
   }
   if (!name) return 'It has no name.';
+  // Picket wrote this row, so it is an asset however odd it looks.
+  if (id) return null;
   if (ROUNDED.test(serial)) {
     return `A spreadsheet rounded its serial number to ${quoted(serial)}. Format that column as text.`;
   }
-  if (id) return null;
   if (top.headers?.every((header, index) => header === cells[index])) return 'It repeats the column names.';
   if (TOTALS.test(name)) return 'It is a row of totals.';
   return /[\p{L}\p{N}]/u.test(name) ? null : 'Its name has no letter or digit.';
@@ -74,7 +75,7 @@ export function readEntries(register, columns) {
 
     const texts = {
       name,
-      serial,
+      serial: ROUNDED.test(serial) ? '' : serial,
       notes: read(cells, 'notes'),
       tags: readTagList(orNothing(read(cells, 'tags'))),
       beaconUuid: orNothing(read(cells, 'beaconUuid')),

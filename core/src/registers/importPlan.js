@@ -6,7 +6,7 @@ import { formatNumber } from '../text.js';
 import { indexByBeacon } from './assetsByBeacon.js';
 import { BEACON_FIELDS, REGISTER_FIELDS } from './columns.js';
 import { plainText } from './csv.js';
-import { matchEntries, repeatKeyOf, withoutLeadingZeros } from './matching.js';
+import { matchEntries, withoutLeadingZeros, withRepeatsRefused } from './matching.js';
 import { tagNamesOf } from './tagLists.js';
 
 export const beaconTakenReason = (holder) => `Its beacon is already linked to “${holder}”.`;
@@ -50,19 +50,6 @@ function compare(given, stored) {
   };
 }
 
-function withRepeatsRefused(entries) {
-  const firstRows = new Map();
-  return entries.map((entry) => {
-    const key = entry.values && repeatKeyOf(entry);
-    const first = key && firstRows.get(key);
-    if (!first) {
-      firstRows.set(key, entry.row);
-      return entry;
-    }
-    return { row: entry.row, name: entry.name, reason: `Row ${first} has the same name and serial number.` };
-  });
-}
-
 function newTagsOf(rows, tags) {
   const known = new Set(tags.items.map(({ name }) => tagNameKey(name)));
   return unique(rows.flatMap(({ values }) => values.tags ?? [])).filter(
@@ -95,8 +82,7 @@ export function planImport(entries, { assets, tags, trustNames = true }) {
     if (editedAsset)
       return `It was imported before, and has since been edited. It is now “${editedAsset.name}”.`;
     const holder = values.beaconUuid && beaconHolders.get(beaconKeyOf(values));
-    if (!holder || holder === asset) return null;
-    return holder.row ? `Row ${holder.row} has the same beacon.` : beaconTakenReason(holder.name);
+    return holder && holder !== asset ? beaconTakenReason(holder.name) : null;
   }
 
   const writes = [];
@@ -110,10 +96,7 @@ export function planImport(entries, { assets, tags, trustNames = true }) {
 
     const difference = asset ? compare(values, { ...asset, tags: namesOf(asset) }) : { values };
     if (difference.changes?.length === 0) return unchanged.push({ row, name });
-    if (difference.values.beaconUuid) {
-      if (asset) beaconHolders.delete(beaconKeyOf(asset));
-      beaconHolders.set(beaconKeyOf(values), entry);
-    }
+    if (asset && difference.values.beaconUuid) beaconHolders.delete(beaconKeyOf(asset));
     writes.push({ row, name, id: asset?.id ?? newId, isNew: !asset, ...difference });
   });
 

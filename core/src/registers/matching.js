@@ -1,6 +1,7 @@
 import { parse, v5 } from 'uuid';
 import { beaconKeyOf } from '../beacons/identity.js';
 import { groupBy } from '../lists.js';
+import { indexByBeacon } from './assetsByBeacon.js';
 
 // Part of the stored format: with another, a file imported before would no longer be recognized.
 const ID_NAMESPACE = parse('7c1f0d52-3b7e-4c59-9a46-5d2e8b61f0a3');
@@ -84,13 +85,32 @@ export function matchEntries(entries, assets, { tagsKeyOf, trustNames }) {
   const unpaired = new Map(stored.map((marks) => [marks.id, marks]));
   const matchByOrigin = originMatcher(new Set(unpaired.keys()), trustNames ? unpaired : new Map());
 
-  for (const way of [...sureWays(rows, stored), ...(trustNames ? WAYS_BY_NAME : [])])
-    pairUp(rows, unpaired, way);
+  for (const way of sureWays(rows, stored)) pairUp(rows, unpaired, way);
+  // A row that carries another asset's beacon will be skipped, and must not use up a namesake.
+  const linked = indexByBeacon(assets);
+  const nameable = trustNames ? rows.filter(({ beacon }) => !linked.has(beacon)) : [];
+  for (const way of WAYS_BY_NAME) pairUp(nameable, unpaired, way);
   return rows.map((row) => row.match ?? matchByOrigin(row));
 }
 
-/** What two rows share when they are one asset listed twice; null for a row with no serial number. */
-export function repeatKeyOf({ id, values }) {
-  const { name, serial } = marksOf(id, values);
-  return serial ? `${id}\n${name}\n${serial}` : null;
+/** What a row may share with no other, each with the words for it. Twins with no serial number are fine. */
+function uniqueMarksOf({ id, values }) {
+  const { name, serial, beacon } = marksOf(id, values);
+  return [
+    serial && [`${id}\n${name}\n${serial}`, 'name and serial number'],
+    beacon && [beacon, 'beacon'],
+  ].filter(Boolean);
+}
+
+/** Gives a `reason` to each entry that repeats an earlier one, before it can be matched to another's asset. */
+export function withRepeatsRefused(entries) {
+  const firstRows = new Map();
+  return entries.map((entry) => {
+    const { row, name } = entry;
+    const marks = entry.values ? uniqueMarksOf(entry) : [];
+    const [repeated, what] = marks.find(([mark]) => firstRows.has(mark)) ?? [];
+    if (repeated) return { row, name, reason: `Row ${firstRows.get(repeated)} has the same ${what}.` };
+    for (const [mark] of marks) firstRows.set(mark, row);
+    return entry;
+  });
 }

@@ -5,6 +5,7 @@ export { default as CardList } from './CardList';
 export { default as ChipRail } from './ChipRail';
 export { default as ChoiceChip } from './ChoiceChip';
 export { default as CountTabs } from './CountTabs';
+export { default as CountTile } from './CountTile';
 export { default as Dial } from './Dial';
 export { default as FactStrip } from './FactStrip';
 export { default as FieldError } from './FieldError';
