@@ -63,11 +63,11 @@ describe('the headline of some alerts', () => {
     ['40 assets left Yard', tools(40, 'left', 'Yard')],
     ['2 assets were found off site', tools(2, 'found', null)],
     [
-      '1 asset left Depot, 40 returned to Yard',
+      'Saw left Depot, 40 assets returned to Yard',
       [...tools(40, 'returned', 'Yard'), alert('Saw', 'left', 'Depot')],
     ],
     [
-      '2 assets left their sites, 3 returned',
+      '2 assets left their sites, 3 assets returned',
       [...tools(3, 'returned', 'Yard'), alert('Saw', 'left', 'Depot'), alert('Pump', 'left', 'Quarry')],
     ],
   ])('%s', (headline, alerts) => {

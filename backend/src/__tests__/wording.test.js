@@ -66,6 +66,20 @@ test('a move between sites is one notice, which opens both alerts', () => {
   expect(mail.html).toContain('href="https://example.test/open?groupId=upload"');
 });
 
+test('a backlog gives the time of its earliest news as well as its latest', () => {
+  const { push, mail } = worded([{ createdAt: NOW - HOUR_MS }, { assetName: 'Saw', type: 'returned' }]);
+  expect(push.message).toBe(
+    'Drill left Yard, Saw returned to Yard between 11 January, 20:30 CST and 11 January, 21:30 CST.',
+  );
+  expect(mail.text).toContain('- Drill · Left Yard (11 January, 20:30 CST)');
+});
+
+test('a mail about an overnight move says when the asset was last at the first site', () => {
+  const arrival = { type: 'returned', siteId: 'depot', siteName: 'Depot' };
+  const { mail } = worded([{ lastSeenThereAt: NOW - 4.5 * HOUR_MS }, arrival]);
+  expect(mail.text).toContain('- Left Yard · 11 January, 21:30 CST; last seen there 11 January, 17:00 CST');
+});
+
 test('a reminder says what is still out before what is back', () => {
   const { push } = worded([{ assetName: 'Pump', type: 'returned' }, {}, { assetName: 'Saw' }], {
     reminder: true,

@@ -61,10 +61,10 @@ function headlineOf(trips) {
   const parts = inFull ? alike : [...groupBy(trips, ({ kind }) => kind).values()];
 
   return parts
-    .map((part, index) => {
+    .map((part) => {
       const [{ kind, place, name }] = part;
-      const count = index === 0 ? countOf(part.length, 'asset') : formatNumber(part.length);
-      const phrase = `${trips.length === 1 ? name : count} ${SHORT_PHRASES[kind](part.length)}`;
+      const subject = part.length === 1 ? name : countOf(part.length, 'asset');
+      const phrase = `${subject} ${SHORT_PHRASES[kind](part.length)}`;
       if (inFull) return `${phrase} ${place}`;
       if (kind !== 'left') return phrase;
       const places = unique(part.map((trip) => trip.place));

@@ -1,26 +1,34 @@
 import { countOf, describeAlert, formatCoordinates, formatNumber, nameSome, unique } from '@picket/core';
 import { renderMail } from './mailLayout.js';
+import { happenedAt, unwatchedSince } from './notice.js';
 import { isLongBefore } from './times.js';
 
 // Gmail cuts a mail off at about 100 kB.
 const MOST_ITEMS = 60;
+const LATEST_ALERTS_TOLD = 2;
 
 const mapLinkTo = (point) =>
   `https://www.google.com/maps/search/?api=1&query=${formatCoordinates(point).replace(' ', '')}`;
 
-function introOf({ reminder, leftAt, lastSeenThereAt, at, now }) {
-  if (reminder) return 'This changed during a cooldown, so your last notice was out of date.';
-  if (leftAt) return 'This happened outside alert hours, with no return by the time they began.';
+function introOf({ reminder, heldUntilAlertHours, lastSeenThereAt, at, now }) {
+  if (reminder)
+    return 'A cooldown held back the alert for the latest move. This is how things stood when it ended.';
+  if (heldUntilAlertHours) return 'This happened outside alert hours, with no return by the time they began.';
   if (lastSeenThereAt)
     return 'No phone saw this happen, so it was some time between the two sightings below.';
-  return isLongBefore(at, now) ? 'This notice is late. The time below is when it happened.' : undefined;
+  return isLongBefore(at, now) ? 'This notice is late, because a phone or a server was offline.' : undefined;
 }
 
-function timeFacts({ reminder, leftAt, lastSeenThereAt, at, trips, times }) {
-  const fact = (label, time) => ({ label, value: times.full(time) });
-  if (reminder) return [fact('Last seen', Math.max(...trips.map(({ sighting }) => sighting.at)))];
-  if (!lastSeenThereAt) return [fact('When', leftAt ?? at)];
-  return [fact('Last seen there', lastSeenThereAt), fact('Seen outside', leftAt ?? at)];
+function timeFacts({ reminder, lastSeenThereAt, at, since, trips, times }) {
+  if (reminder) {
+    return [{ label: 'Last seen', value: times.full(Math.max(...trips.map(({ sighting }) => sighting.at))) }];
+  }
+  const value = since ? `${times.full(since)} to ${times.full(at)}` : times.full(at);
+  if (!lastSeenThereAt) return [{ label: 'When', value }];
+  return [
+    { label: 'Last seen there', value: times.full(lastSeenThereAt) },
+    { label: 'Seen outside', value },
+  ];
 }
 
 const positionFact = (sighting) => ({
@@ -30,19 +38,27 @@ const positionFact = (sighting) => ({
   note: sighting.accuracyM > 0 ? `within ${Math.ceil(sighting.accuracyM)} m` : undefined,
 });
 
-/** One asset's alerts in order, or each of several assets, with what the headline leaves unsaid. */
-function listOf({ trips, times, reminder }, together) {
-  const timeOf = (alert) => times.full(alert.leftAt ?? alert.createdAt);
-  if (trips.length === 1) {
-    const items = trips[0].alerts.map((alert) => ({ title: describeAlert(alert), detail: timeOf(alert) }));
-    return items.length > 1 && !reminder ? { caption: 'What happened', items } : undefined;
-  }
+function timeOf(alert, times) {
+  const lastThere = unwatchedSince(alert);
+  return `${times.full(happenedAt(alert))}${lastThere ? `; last seen there ${times.full(lastThere)}` : ''}`;
+}
+
+/** One asset's alerts in order, unless the headline and its time say it all. */
+function journeyOf({ trips: [{ alerts }], times, reminder }) {
+  const items = alerts.map((alert) => ({ title: describeAlert(alert), detail: timeOf(alert, times) }));
+  const tellsMore = !reminder && unique(items.map(({ detail }) => detail)).length > 1;
+  return tellsMore ? { caption: 'What happened', items } : undefined;
+}
+
+/** Each of several assets, with its own time and place where they differ. */
+function rollOf({ trips, times }, together) {
   const details = trips.map(({ alerts }) =>
-    nameSome(
-      alerts.map((alert) => (reminder ? describeAlert(alert) : `${describeAlert(alert)} (${timeOf(alert)})`)),
-    ),
+    alerts
+      .slice(-LATEST_ALERTS_TOLD)
+      .map((alert) => `${describeAlert(alert)} (${timeOf(alert, times)})`)
+      .join(' · '),
   );
-  const alike = unique(details).length === 1 && trips[0].alerts.length === 1;
+  const alike = unique(details).length === 1;
   const items = trips.map(({ name, sighting }, index) => ({
     title: name,
     detail: alike ? undefined : details[index],
@@ -61,7 +77,7 @@ export function alertMail(notice, { openAppUrl }) {
   const { headline, label, tone, trips, target, times, organizationName } = notice;
   const together = unique(trips.map(({ sighting }) => formatCoordinates(sighting))).length === 1;
   return renderMail({
-    subject: `${headline} (${times.full(notice.leftAt ?? notice.at)})`,
+    subject: `${headline} (${times.full(notice.at)})`,
     preview:
       trips.length > 1
         ? nameSome(trips.map(({ name }) => name))
@@ -72,7 +88,7 @@ export function alertMail(notice, { openAppUrl }) {
     intro: introOf(notice),
     facts: [...timeFacts(notice), ...(together ? [positionFact(trips[0].sighting)] : [])],
     action: { label: 'Open in Picket', href: `${openAppUrl}?${new URLSearchParams(target)}` },
-    list: shortened(listOf(notice, together)),
+    list: shortened(trips.length > 1 ? rollOf(notice, together) : journeyOf(notice)),
     footer: `You get these alerts as a member of ${organizationName}. An admin or a manager chooses which sites send email.`,
   });
 }

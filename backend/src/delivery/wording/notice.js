@@ -1,4 +1,4 @@
-import { countOf, groupBy, inOrderOfEvents, storyOf, unique } from '@picket/core';
+import { countOf, groupBy, storyOf, unique } from '@picket/core';
 import { isLongBefore, timeWords } from './times.js';
 
 const LOOKS = {
@@ -8,6 +8,7 @@ const LOOKS = {
   moved: { label: 'Moved', tone: 'brand' },
   found: { label: 'Missing asset found', tone: 'warn' },
 };
+const JOURNEYS = ['moved', 'round_trip'];
 const REMINDERS = {
   left: { label: 'Still out', tone: 'bad', state: 'still out', preposition: 'of' },
   returned: { label: 'Back on site', tone: 'good', state: 'back on site', preposition: 'at' },
@@ -34,40 +35,42 @@ function sightingOf({ asset, lat, lng, accuracyM, createdAt }, reminder) {
   return { lat: asset.lastLat, lng: asset.lastLng, accuracyM: asset.lastAccuracyM, at: asset.lastSeenAt };
 }
 
-/** When nobody saw the assets go, the latest time at which one was still there. */
-function unwatchedSince(trips) {
-  const departures = trips.map(({ alerts }) => alerts.findLast(({ type }) => type === 'left'));
-  const unwatched = (left) =>
-    left?.lastSeenThereAt && isLongBefore(left.lastSeenThereAt, left.leftAt ?? left.createdAt);
-  return departures.every(unwatched) ? Math.max(...departures.map((left) => left.lastSeenThereAt)) : null;
+/** The time of the crossing, which for an alert held until alert hours is before the alert's own. */
+export const happenedAt = ({ leftAt, createdAt }) => leftAt ?? createdAt;
+
+/** When a departed asset was last on site, if no phone saw it go. */
+export const unwatchedSince = (alert) =>
+  alert.lastSeenThereAt && isLongBefore(alert.lastSeenThereAt, happenedAt(alert))
+    ? alert.lastSeenThereAt
+    : null;
+
+/** The times that the headline is about: `at`, and `since` when they are spread out. */
+function timingOf(trips) {
+  const told = trips.flatMap(({ kind, alerts }) => (JOURNEYS.includes(kind) ? alerts : alerts.at(-1)));
+  const [first, at] = [Math.min, Math.max].map((pick) => pick(...told.map(happenedAt)));
+  const unwatched = told.map(unwatchedSince);
+  return {
+    at,
+    since: isLongBefore(first, at) ? first : null,
+    lastSeenThereAt: unwatched.every(Boolean) ? Math.max(...unwatched) : null,
+    heldUntilAlertHours: told.every(({ leftAt }) => leftAt),
+  };
 }
 
 /** What one person is told about the alerts that they may see. Push and mail both word this. */
 export function composeNotice({ entry, organization, alerts, now }) {
   const { kind, headline, trips } = storyOf(alerts);
-  const latest = [...alerts].sort(inOrderOfEvents).at(-1);
-  const heldUntilAlertHours = !entry.reminder && alerts.every(({ leftAt }) => leftAt);
+  const news = entry.reminder
+    ? { ...reminderHeadline(alerts), at: entry.createdAt }
+    : { ...LOOKS[kind], headline, ...timingOf(trips) };
   return {
+    ...news,
     id: entry.id,
-    ...(entry.reminder ? reminderHeadline(alerts) : { ...LOOKS[kind], headline }),
     reminder: entry.reminder,
-    at: entry.reminder ? entry.createdAt : latest.createdAt,
-    leftAt: heldUntilAlertHours ? Math.max(...alerts.map(({ leftAt }) => leftAt)) : null,
-    lastSeenThereAt: entry.reminder || kind !== 'left' ? null : unwatchedSince(trips),
     trips: trips.map((trip) => ({ ...trip, sighting: sightingOf(trip.alerts.at(-1), entry.reminder) })),
-    target: alerts.length === 1 ? { alertId: latest.id } : { groupId: entry.groupId },
+    target: alerts.length === 1 ? { alertId: alerts[0].id } : { groupId: entry.groupId },
     organizationName: organization.name,
     times: timeWords(organization.timeZone, now),
     now,
   };
-}
-
-/** What, where and when, as one sentence. */
-export function sentenceOf({ headline, reminder, at, leftAt, lastSeenThereAt, times }) {
-  if (reminder) return `${headline}, as of ${times.full(at)}.`;
-  if (leftAt) return `${headline} ${times.inSentence(leftAt)}, and had not returned when alert hours began.`;
-  if (lastSeenThereAt) {
-    return `${headline}: seen outside ${times.inSentence(at)}, last seen there ${times.inSentence(lastSeenThereAt)}.`;
-  }
-  return `${headline} ${times.inSentence(at)}.`;
 }

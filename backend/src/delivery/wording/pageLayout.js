@@ -42,9 +42,8 @@ const link = (label, href) => markup`<a class="link" href="${href}" style="color
 const smallPrint = (text) =>
   text && markup`<div class="muted" style="font-size:13px;font-weight:400;color:${INK.muted}">${text}</div>`;
 
-const factRow = ({ label, value, href, note }) => markup`<tr valign="top">
-<td class="ruled muted" style="padding:12px 12px 12px 0;border-top:${RULE};white-space:nowrap;color:${INK.muted}">${label}</td>
-<td class="ruled strong" align="right" style="padding:12px 0;border-top:${RULE};font-weight:600;color:${INK.strong}">${href ? link(value, href) : value}${smallPrint(note)}</td>
+const factRow = ({ label, value, href, note }) => markup`<tr>
+<td class="ruled strong" style="padding:12px 0;border-top:${RULE};font-size:16px;font-weight:600;color:${INK.strong}">${smallPrint(note ? `${label}, ${note}` : label)}${href ? link(value, href) : value}</td>
 </tr>`;
 
 const itemRow = ({ title, detail, link: target }) => markup`<tr valign="top">

@@ -4,6 +4,8 @@ import { useNow } from '../../hooks/useNow';
 import { dayAndTime, elapsedSince } from '../../utils/times';
 import { IconDisc, Stack, Words } from '../ui';
 
+const LONG_HEADLINE = 60;
+
 const whenOf = (at, now) =>
   now - at < DAY_MS ? `${dayAndTime(at, now)} · ${elapsedSince(at, now)}` : dayAndTime(at, now);
 
@@ -16,7 +18,7 @@ export default function AlertHero({ alerts }) {
     <Stack row align="flex-start">
       <IconDisc {...ALERT_LOOKS[kind]} size={52} />
       <Stack grow gap="xs">
-        <Words role="heading" aria-level={2} variant="title">
+        <Words role="heading" aria-level={2} variant={headline.length > LONG_HEADLINE ? 'heading' : 'title'}>
           {headline}
         </Words>
         <Words variant="small" tone="muted">

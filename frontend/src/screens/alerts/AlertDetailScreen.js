@@ -22,7 +22,7 @@ export default function AlertDetailScreen({ route }) {
         <>
           <OfflineBar list={sites} />
           <AlertHero alerts={alerts} />
-          <AlertPlace alert={alert} />
+          <AlertPlace alerts={alerts} />
           <AlertAsset alert={alert} />
           <AlertTimeline alert={alert} />
           {seesDelivery && <DeliveryReport title="Delivery" delivery={alert.delivery} />}

@@ -37,7 +37,7 @@ export default function AlertGroupScreen({ route, navigation }) {
           <Stack gap="xl" style={styles.header}>
             <OfflineBar list={sites} />
             <AlertHero alerts={alerts} />
-            <AlertPlace alert={alerts[0]} />
+            <AlertPlace alerts={alerts} />
           </Stack>
         }
       />
