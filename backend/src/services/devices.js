@@ -19,7 +19,7 @@ export function registerDevice({ db, org, user, now }, { deviceId, platform, mod
     const [stored, member] = snapshots.map((snapshot) => snapshot.data());
     // Checked again here, or a call that overlaps a revocation would undo it.
     if (!member || member.revokedSignIns.includes(user.authTime)) throw deviceSignedOut();
-    if (stored && !stored.revoked && stored.userId !== user.id) {
+    if (stored && stored.userId !== user.id) {
       throw forbidden('That device belongs to someone else');
     }
 

@@ -2,12 +2,13 @@ import { beaconKeyOf } from '../beacons/identity.js';
 import { distanceM } from '../geo/index.js';
 import { groupBy } from '../lists.js';
 
-// Of each stay at one spot, a pass keeps the first `head` sightings and the last `tail`. The first pass keeps
-// all that the drift guard needs to settle a move. The coarser ones still lose less than dropping the oldest.
+// Of each stay at one spot, a pass keeps the first `head` sightings and the last `tail`. A few minutes' worth
+// lets the drift guard settle a move. Wider spots take in a wandering fix, or a phone carried about a yard.
 const PASSES = [
   { spotM: 10, head: 20, tail: 4 },
-  { spotM: 40, head: 6, tail: 2 },
-  { spotM: 150, head: 3, tail: 1 },
+  { spotM: 40, head: 14, tail: 14 },
+  { spotM: 150, head: 14, tail: 14 },
+  { spotM: 150, head: 3, tail: 2 },
 ];
 
 // Thinning goes well below the capacity, so that it does not run again at the next scan.

@@ -28,6 +28,8 @@ export function useHindrances() {
 
 /** What is going wrong although nobody forbade it, in words. */
 export function useFaults() {
+  const { contactServer } = useScanner();
+  const actions = { server: { label: 'Try now', run: contactServer } };
   const ids = useScannerState(({ faults }) => Object.keys(FAULT_WORDS).filter((id) => faults[id]));
-  return ids.map((id) => ({ id, ...FAULT_WORDS[id] }));
+  return ids.map((id) => ({ id, ...FAULT_WORDS[id], action: actions[id] }));
 }

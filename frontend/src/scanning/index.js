@@ -124,7 +124,7 @@ export function createScanner({ firebase, adapters }) {
   return {
     store,
     refreshPhone,
-    contactServer,
+    contactServer: () => restored.then(contactServer),
 
     /** Scans as this member from now on, after a restart too. */
     signIn: ({ userId, orgId }) =>

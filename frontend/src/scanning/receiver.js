@@ -1,6 +1,7 @@
 import {
   beaconFields,
   beaconKey,
+  bySeenAt,
   decodeIBeacon,
   FIX_LIFETIME_MS,
   hasMoved,
@@ -17,7 +18,7 @@ const FIXES_KEPT_MS = 3 * FIX_LIFETIME_MS;
 export function createReceiver({ device, location }, { isLinked, onFault }) {
   let fixes = [];
   let hearings = new Map();
-  let before = { hearings: new Map(), fix: undefined };
+  let before = { hearings: new Map(), sighting: undefined };
 
   function addFix(fix) {
     if (!isUsableFix(fix)) return;
@@ -65,13 +66,13 @@ export function createReceiver({ device, location }, { isLinked, onFault }) {
     /** Whether this scan has beacons to place after a silence, or somewhere else than the last scan did. */
     hasNews() {
       if (hearings.size === 0 || fixes.length === 0) return false;
-      return before.hearings.size === 0 || !before.fix || hasMoved(before.fix, fixes.at(-1));
+      return !before.sighting || hasMoved(before.sighting, fixes.at(-1));
     },
 
     /** Ends a scan. `heard` is more than the number of `sightings` when good fixes were lacking. */
     take() {
       const scan = { heard: hearings.size, sightings: [...hearings.values()].flatMap(sightingOf) };
-      before = { hearings, fix: fixes.at(-1) };
+      before = { hearings, sighting: scan.sightings.sort(bySeenAt).at(-1) };
       hearings = new Map();
       return scan;
     },

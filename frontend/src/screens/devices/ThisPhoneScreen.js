@@ -19,11 +19,13 @@ function Activity() {
     state.lastUploadAt,
     state.queued,
   ]);
+  const linked = useScannerState((state) => state.beaconList.size);
+  const heard = linked > 0 ? `${formatNumber(lastScan?.heard ?? 0)} of ${formatNumber(linked)}` : 'none';
   const ago = (at) => (at ? elapsedSince(at, now) : 'not yet');
   return (
     <Section title="Activity" note={QUEUE_NOTE}>
       <Row label="Last scan" value={ago(lastScan?.at)} />
-      <Row label="Beacons heard" value={lastScan?.heard ? formatNumber(lastScan.heard) : 'none'} />
+      <Row label="Beacons heard" value={heard} />
       <Row label="Waiting to send" value={queued > 0 ? countOf(queued, 'sighting') : 'nothing'} />
       <Row label="Last upload" value={ago(lastUploadAt)} />
     </Section>
