@@ -1,7 +1,7 @@
-import { once } from 'node:events';
 import cors from 'cors';
 import express from 'express';
-import { HOST } from '../ports.js';
+import { listen } from './listen.js';
+import { worldRoutes } from './worldRoutes.js';
 
 const LOCAL_PAGE = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -11,29 +11,19 @@ const select = (records, field, query) =>
     (record) => record.at > (query.since ?? 0) && record[field] === (query[field] ?? record[field]),
   );
 
-/** Lets the simulator and the tests read what the local mail server and push gateway were given. */
-export async function startInbox({ port, mails, pushes, scheduler }) {
-  const app = express().use(cors({ origin: LOCAL_PAGE }), express.json());
-
-  app.get('/mails', ({ query }, response) => response.json(select(mails, 'to', query)));
-  app.get('/pushes', ({ query }, response) => response.json(select(pushes, 'token', query)));
-
-  app.post('/schedules/:name', async ({ params: { name } }, response) => {
-    if (!scheduler.names.includes(name)) {
-      return response.status(404).send(`No schedule "${name}". There are: ${scheduler.names.join(', ')}.`);
-    }
-    response.json((await scheduler.run(name)) ?? null);
-  });
-
-  const server = app.listen(port, HOST);
-  await once(server, 'listening');
-
-  return {
-    port: server.address().port,
-    async close() {
-      server.close();
-      server.closeAllConnections();
-      await once(server, 'close');
-    },
-  };
+/** Gives the simulator and the tests the mails and pushes that were sent, the world, and the schedules. */
+export function startInbox({ port, mails, pushes, scheduler, worlds, addDemo }) {
+  const startedAt = Date.now();
+  const app = express()
+    .use(cors({ origin: LOCAL_PAGE }), express.json())
+    .get('/started-at', (_request, response) => response.json(startedAt))
+    .get('/mails', ({ query }, response) => response.json(select(mails, 'to', query)))
+    .get('/pushes', ({ query }, response) => response.json(select(pushes, 'token', query)))
+    .use('/world', worldRoutes(worlds))
+    .post('/demos', async ({ body }, response) => response.json(await addDemo(body.mailDomain)))
+    .post('/schedules/:name', async ({ params: { name } }, response) => {
+      if (scheduler.names.includes(name)) response.json((await scheduler.run(name)) ?? null);
+      else response.status(404).send(`No schedule "${name}". There are: ${scheduler.names.join(', ')}.`);
+    });
+  return listen(app, port);
 }

@@ -64,3 +64,9 @@ export function startEmulators({ functionsSource = 'dev/functions' } = {}) {
 
   return { ...emulators, stop };
 }
+
+/** The emulator starts a function's worker at its first request, which takes over a second. */
+export function warmFunctions(names) {
+  const urlOf = (name) => `http://${HOST}:${ports.functions}/${PROJECT_ID}/us-central1/${name}`;
+  return Promise.all(names.map((name) => fetch(urlOf(name), { method: 'OPTIONS' })));
+}

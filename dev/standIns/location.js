@@ -18,7 +18,9 @@ export function createReceiver(phone, random = Math.random) {
 
     error = { eastM: wander(error.eastM), northM: wander(error.northM) };
     const claimedM = Math.round(DRIFT.accuracyM.least + random() * DRIFT.accuracyM.spread);
-    return { ...fix, ...offsetBy(position, error), accuracyM: claimedM };
+    const noisyFix = { ...fix, ...offsetBy(position, error), accuracyM: claimedM };
+    phone.setState({ noisyFix });
+    return noisyFix;
   };
 }
 

@@ -21,6 +21,7 @@ function initialState({ permissions, answers, beacons = [], ...preset }) {
     accuracyM: 8,
     mocked: false,
     gpsNoise: false,
+    noisyFix: null,
     bluetooth: true,
     airplane: false,
     foreground: true,
@@ -38,6 +39,7 @@ function initialState({ permissions, answers, beacons = [], ...preset }) {
     monitoredUuids: [],
     /** Pushes that arrived and have not been opened or dismissed. */
     pushes: [],
+    lastPushAt: 0,
     pickerOpen: false,
     /** What the app shared, oldest first: `{ name, text }` for a file and `{ text }` for text. */
     shared: [],
@@ -49,17 +51,19 @@ function initialState({ permissions, answers, beacons = [], ...preset }) {
 }
 
 function worldActions({ getState, setState }) {
-  function removeBeacons(identities) {
+  const replaceBeacons = (beacons) => setState({ beacons: beacons.map(completeBeacon) });
+
+  function allBut(identities) {
     const keys = new Set(identities.map(beaconKey));
     return getState().beacons.filter((beacon) => !keys.has(beaconKey(beacon)));
   }
 
   return {
     moveTo: ({ lat, lng }) => setState({ position: { lat, lng } }),
+    replaceBeacons,
     /** Adds beacons to the world, or moves those that are already in it. */
-    placeBeacons: (beacons) =>
-      setState({ beacons: [...removeBeacons(beacons), ...beacons.map(completeBeacon)] }),
-    removeBeacons: (identities = getState().beacons) => setState({ beacons: removeBeacons(identities) }),
+    placeBeacons: (beacons) => replaceBeacons([...allBut(beacons), ...beacons]),
+    removeBeacons: (identities = getState().beacons) => replaceBeacons(allBut(identities)),
   };
 }
 
@@ -119,10 +123,15 @@ export function createPhone(preset = {}) {
     signals,
 
     /** Calls `listener` whenever the selected value changes, and gives the function that stops it. */
-    watch: (select, listener) =>
-      store.subscribe((state, before) => {
-        if (!Object.is(select(state), select(before))) listener(select(state));
-      }),
+    watch(select, listener) {
+      let last = select(store.getState());
+      return store.subscribe((state) => {
+        const value = select(state);
+        if (Object.is(value, last)) return;
+        last = value;
+        listener(value);
+      });
+    },
 
     /** Runs the app's background task now, as the system would, and resolves when the run ends. */
     wake: async () => void (await signals.woken.send()),

@@ -157,7 +157,7 @@ export const LANDMARKS = [
 ];
 
 export const PLACE_NAMES = [
-  { name: 'Truck stop', spot: [-16, -102] },
+  { name: 'Truck stop', spot: [-56, -72] },
   { name: 'Kiln Park', spot: [-20, 326], green: true },
   { name: 'Otter Meadows', spot: [-330, -330], green: true },
 ];
