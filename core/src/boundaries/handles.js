@@ -2,7 +2,9 @@ import { distanceM, offsetBy, offsetFrom } from '../geo/index.js';
 import { LIMITS } from '../limits.js';
 import { withCornerInserted, withCornerMoved, withPointPlaced } from './drawing.js';
 
-function circleHandles({ center, radiusM, handleAngle = 0 }) {
+const SOUTH = -Math.PI / 2;
+
+function circleHandles({ center, radiusM, handleAngle = SOUTH }) {
   if (!center) return [];
   const edge = offsetBy(center, {
     eastM: radiusM * Math.cos(handleAngle),

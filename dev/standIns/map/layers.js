@@ -34,7 +34,6 @@ export function LeafletMarker({
   const [firstView] = useState(view);
   const [element] = useState(() => document.createElement('div'));
   const [layer] = useState(() => {
-    L.DomEvent.disableClickPropagation(element);
     const iconAnchor = [width / 2, height * anchorY];
     const icon = L.divIcon({ html: element, className: '', iconSize: [width, height], iconAnchor });
     return L.marker(point, { icon, interactive: false, keyboard: false });
@@ -46,12 +45,18 @@ export function LeafletMarker({
     return () => void layer.remove();
   }, [map, layer]);
 
+  function press(event) {
+    // The map must not take it for a tap on the ground.
+    event.stopPropagation();
+    if (!map.dragging.moved()) onPress();
+  }
+
   const style = { ...BARE_BUTTON, width, height };
   return createPortal(
     onPress ? (
       <button
         aria-label={label}
-        onClick={() => onPress()}
+        onClick={press}
         style={{ ...style, cursor: 'pointer', pointerEvents: 'auto' }}
       >
         {firstView}

@@ -32,27 +32,29 @@ export default function ClusterRing({ counts, total, size, chosen }) {
   const gap = arcs.length > 1 ? 2 : 0;
   return (
     <View style={styles.ring}>
-      <Svg aria-hidden width={size} height={size} style={StyleSheet.absoluteFill}>
-        <Circle
-          {...middle}
-          r={size / 2}
-          fill={chosen ? colors.fill : colors.ink}
-          fillOpacity={chosen ? 1 : 0.14}
-        />
-        <Circle {...middle} r={size / 2 - 2.5} fill={colors.surface} />
-        {arcs.map(({ status, share, start }) => (
+      <View style={StyleSheet.absoluteFill}>
+        <Svg aria-hidden width={size} height={size}>
           <Circle
-            key={status}
             {...middle}
-            r={radius}
-            fill="none"
-            stroke={colors.tones[STATUS_LOOKS[status].tone].ink}
-            strokeWidth={RING_WIDTH}
-            strokeDasharray={[share * around - gap, around]}
-            transform={`rotate(${start * 360 - 90} ${size / 2} ${size / 2})`}
+            r={size / 2}
+            fill={chosen ? colors.fill : colors.ink}
+            fillOpacity={chosen ? 1 : 0.14}
           />
-        ))}
-      </Svg>
+          <Circle {...middle} r={size / 2 - 2.5} fill={colors.surface} />
+          {arcs.map(({ status, share, start }) => (
+            <Circle
+              key={status}
+              {...middle}
+              r={radius}
+              fill="none"
+              stroke={colors.tones[STATUS_LOOKS[status].tone].ink}
+              strokeWidth={RING_WIDTH}
+              strokeDasharray={[share * around - gap, around]}
+              transform={`rotate(${start * 360 - 90} ${size / 2} ${size / 2})`}
+            />
+          ))}
+        </Svg>
+      </View>
       <Words variant={total < 100 ? 'label' : 'tiny'} allowFontScaling={false}>
         {shortCount(total)}
       </Words>

@@ -16,7 +16,7 @@ export default function EmptyMapNotice({ filtering: { isFiltered, clear } }) {
       return { icon: 'funnel', title: 'No pins match', action: { label: 'Clear filters', onPress: clear } };
     if (canDraw && !hasSites) {
       const action = { label: 'Add site', onPress: () => navigation.navigate('SiteEdit') };
-      return { icon: 'shapes', title: 'Nothing on the map yet', message: 'Start by drawing a site.', action };
+      return { icon: 'shapes', title: 'No sites yet', message: 'Draw your first one.', action };
     }
     return {
       icon: 'radio',

@@ -57,6 +57,8 @@ const useStyles = themedStyles((colors) => ({
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.lg,
     borderRadius: corner.round,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.surface,
     boxShadow: colors.floatingShadow,
   },

@@ -25,6 +25,8 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
     borderRadius: corner.sheet,
+    borderWidth: 1,
+    borderColor: colors.hairline,
     backgroundColor: colors.surface,
     boxShadow: colors.floatingShadow,
     pointerEvents: 'none',

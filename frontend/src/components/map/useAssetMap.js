@@ -10,7 +10,7 @@ import { useOwnPosition } from './useOwnPosition';
 import { usePins } from './usePins';
 
 // Room for the title and chips, the round buttons, and a card.
-const CLEAR_OF = { header: 150, buttons: 84, card: 290 };
+const CLEAR_OF = { header: 150, buttons: 170, card: 290, sides: 44 };
 
 /** Turns the ids that were picked into live records, or into null once they are gone. */
 function useChoice(picked) {
@@ -37,25 +37,27 @@ export function useAssetMap({ shown, filters, isFiltered }, { assetId, siteId } 
   const { fix, locate, locating } = useOwnPosition({ following: useIsFocused() && map.phase === 'ready' });
 
   const [padding, aboveCard] = useMemo(() => {
-    const sides = { top: top + CLEAR_OF.header, right: CLEAR_OF.buttons, left: space.xxl + space.lg };
-    return [space.xxl * 2, CLEAR_OF.card].map((bottom) => ({ ...sides, bottom }));
+    const sides = { top: top + CLEAR_OF.header, right: CLEAR_OF.sides, left: CLEAR_OF.sides };
+    return [CLEAR_OF.buttons, CLEAR_OF.card].map((bottom) => ({ ...sides, bottom }));
   }, [top]);
 
+  const isBare = sites.length + pins.length === 0 && !isFiltered;
   function everything() {
+    if (isBare) return fix ? [fix] : [];
     const framed = isFiltered ? sites.filter(({ id }) => id === filters.siteId) : sites;
     return [...framed.flatMap(extentOf), ...pins.map(({ point }) => point)];
   }
-  const fitAll = () => show(everything(), { padding, maxZoom: ZOOM.street + 1 });
+  const fitAll = () => show(everything(), { padding, maxZoom: ZOOM.street });
 
   const [opening] = useState(() => {
     const pin = pins.find(({ id }) => id === assetId);
     if (pin) return { points: [pin.point], padding: aboveCard, maxZoom: ZOOM.street + 1 };
     if (choice?.site) return { points: extentOf(choice.site), padding: aboveCard };
-    return { points: everything(), padding, maxZoom: ZOOM.street + 1 };
+    return { points: everything(), padding, maxZoom: ZOOM.street };
   });
 
   // A filter's result may lie off screen, and so may the first thing to appear on an empty map.
-  const subject = [filters.status, filters.siteId, filters.tagId, sites.length + pins.length > 0].join();
+  const subject = [filters.status, filters.siteId, filters.tagId, isBare, isBare && Boolean(fix)].join();
   const framedSubject = useRef(subject);
   const reframe = useEffectEvent(fitAll);
   useEffect(() => {

@@ -22,7 +22,7 @@ export default function SiteForm({ site }) {
           {blockedBy && (
             <Banner tone="bad" title={blockedBy} action={{ label: 'Draw', onPress: openEditor }} />
           )}
-          <SaveBar form={form} label="Save site" />
+          <SaveBar form={form} />
         </>
       }
     >
