@@ -30,14 +30,14 @@ async function accessibilityFaults(page) {
 }
 
 /** Saves screenshots/<name>.<width>.<theme>.png for both widths and themes, and checks accessibility. */
-export async function capture(page, name) {
+export async function capture(page, name, sizes = PHONES) {
   const viewport = page.viewportSize();
   for (const colorScheme of THEMES) {
     await page.emulateMedia({ colorScheme });
-    for (const phone of PHONES) {
-      await page.setViewportSize(phone);
+    for (const size of sizes) {
+      await page.setViewportSize(size);
       await settle(page);
-      await page.screenshot({ path: `screenshots/${name}.${phone.width}.${colorScheme}.png` });
+      await page.screenshot({ path: `screenshots/${name}.${size.width}.${colorScheme}.png` });
     }
     expect.soft(await accessibilityFaults(page), `${name} in the ${colorScheme} theme`).toEqual([]);
   }
