@@ -11,7 +11,8 @@ const LARGEST_WINDOW = FIRST_PAGE * 2 ** 7;
 export function useAlertFeed(filters) {
   const viewer = useViewer();
   const [{ count, loadedBefore }, setPaging] = useState({ count: FIRST_PAGE, loadedBefore: [] });
-  const live = useNewestAlerts(filters, count);
+  // One alert past the window shows whether there are more.
+  const live = useNewestAlerts(filters, count + 1);
   const { items } = live;
 
   const { folds, more } = useMemo(() => {
