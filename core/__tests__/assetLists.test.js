@@ -132,7 +132,7 @@ describe('place', () => {
     ['Left Yard', { ...outside, lastSeenAt: ago(31) }, 'Yard'],
     ['Outside every site', outside, undefined],
     ['Last outside every site', { ...outside, lastSeenAt: ago(31) }, undefined],
-    ['Not heard yet', { lastSeenAt: null }, undefined],
+    ['Not seen yet', { lastSeenAt: null }, undefined],
     ['No beacon yet', { lastSeenAt: null, beaconUuid: null }, undefined],
   ])('reads %j', (expected, fields, siteName) => {
     expect(describePlace(asset('Drill', fields), siteName, NOW)).toBe(expected);

@@ -12,6 +12,7 @@ import {
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { capture } from '../support/screens.js';
+import { enrolPhone } from '../support/tracking.js';
 
 const LONG_NAME = 'Concrete saw with the long diamond blade, water kit and folding transport cart';
 const row = (page, name) => page.getByRole('button', { name });
@@ -48,8 +49,8 @@ async function stockCompany(company) {
 }
 
 /** The first asset leaves, returns, and leaves again within the cooldown. */
-async function sendOnErrands({ call }) {
-  const device = await call('registerDevice', { deviceId: randomUUID(), platform: 'android' });
+async function sendOnErrands({ backend, admin }) {
+  const phone = await enrolPhone(backend, admin);
   const sightings = [0, 5, 10, 160, 220, 0, 170].map((northM, index) => ({
     id: randomUUID(),
     ...beaconNumbered(1),
@@ -58,7 +59,7 @@ async function sendOnErrands({ call }) {
     rssi: -92 + index * 6,
     seenAt: Date.now() - (14 - index * 2) * MINUTE_MS,
   }));
-  await call('reportSightings', { ...device, sentAt: Date.now(), sightings });
+  await phone.report(sightings);
 }
 
 test('the asset list', async ({ page, company }) => {
@@ -67,7 +68,7 @@ test('the asset list', async ({ page, company }) => {
   await capture(page, 'assets-empty');
 
   await stockCompany(company);
-  await sendOnErrands(company.admin);
+  await sendOnErrands(company);
   await expect(row(page, 'Angle grinder')).toContainText('Off site');
   await capture(page, 'assets-full');
 
@@ -94,11 +95,26 @@ test('the asset list', async ({ page, company }) => {
   await row(page, 'Breaker').click();
   await shown(page, "Couldn't load movements").scrollIntoViewIfNeeded();
   await capture(page, 'asset-offline');
+
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.includes(':assets:')) localStorage.removeItem(key);
+  });
+  await page.reload();
+  await expect(shown(page, "Couldn't load assets")).toBeVisible();
+  await capture(page, 'assets-failed');
+
+  // Firestore asks nothing until sign-in has answered, so leaving that unanswered holds the list loading.
+  await phoneIn(page).setState({ airplane: false });
+  await page.route(/accounts:lookup/, () => {});
+  await page.reload();
+  await expect(page.getByRole('tablist')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture(page, 'assets-loading');
 });
 
 test('an asset', async ({ page, company }) => {
   await stockCompany(company);
-  await sendOnErrands(company.admin);
+  await sendOnErrands(company);
   await openAs(page, company.admin);
   await row(page, 'Angle grinder').click();
   await expect(button(page, 'Show the last 7 sightings')).toBeVisible();

@@ -4,12 +4,16 @@ const HELD_BACK = {
   outside_hours: 'No alert: outside the site’s alert hours',
 };
 
-/** A movement's `title`, and `remarks` that say why nobody was told at the time. */
-export function describeMovement({ type, siteName, heldBack, reportedLate }) {
-  return {
-    title: `${type === 'left' ? 'Left' : 'Returned to'} ${siteName}`,
-    remarks: [HELD_BACK[heldBack], reportedLate && 'Reported late'].filter(Boolean),
-  };
+function remarkOn({ heldBack, reportedLate, alertId }) {
+  if (reportedLate) return 'No alert: reported late';
+  if (!heldBack) return null;
+  return alertId ? 'The alert waited for the site’s alert hours' : HELD_BACK[heldBack];
+}
+
+/** A movement's `title`, and a `remark` that says why, if nobody was told at the time. */
+export function describeMovement(movement) {
+  const verb = movement.type === 'left' ? 'Left' : 'Returned to';
+  return { title: `${verb} ${movement.siteName}`, remark: remarkOn(movement) };
 }
 
 /** Going from site to site makes two movements at one instant, of which the arrival is the later. */

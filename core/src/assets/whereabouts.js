@@ -28,7 +28,7 @@ export function lastTurnToUnknown(assets, now) {
 
 /** Where an asset is or last was, in a few words. `siteName` is that of its home site, if that still exists. */
 export function describePlace(asset, siteName, now) {
-  if (asset.lastSeenAt == null) return asset.beaconUuid ? 'Not heard yet' : 'No beacon yet';
+  if (asset.lastSeenAt == null) return asset.beaconUuid ? 'Not seen yet' : 'No beacon yet';
   const isSilent = statusAt(asset, now) === 'unknown';
   if (asset.currentSiteId) return isSilent ? `Last at ${siteName ?? 'a site'}` : (siteName ?? 'At a site');
   if (siteName) return `Left ${siteName}`;

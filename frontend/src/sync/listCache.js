@@ -1,3 +1,4 @@
+import { unique } from '@picket/core';
 import { packStored, unpackStored, userKey } from '../utils/storedData';
 
 // Android's storage holds 2 MB a row. Spreading records by id also means that one change rewrites one row.
@@ -12,6 +13,20 @@ function bucketOf(id) {
 const emptyBuckets = () => Array.from({ length: BUCKETS }, () => []);
 const sameRecords = (a, b) => a.length === b?.length && a.every((record, i) => record === b[i]);
 
+// Field names are half of a record's size, so a bucket stores them once.
+function toTable(records) {
+  const fields = unique(records.flatMap(Object.keys));
+  return { fields, rows: records.map((record) => fields.map((field) => record[field])) };
+}
+
+function fromTable({ fields, rows }) {
+  return rows.map((row) => {
+    const record = {};
+    for (let i = 0; i < fields.length; i += 1) record[fields[i]] = row[i];
+    return record;
+  });
+}
+
 /** One list of one member, kept on the phone. Its keys are the user's, so signing out removes it. */
 export function createListCache(storage, { userId, orgId }, name) {
   const keyOf = (part) => userKey(userId, `${orgId}:${name}:${part}`);
@@ -22,21 +37,21 @@ export function createListCache(storage, { userId, orgId }, name) {
     async read() {
       const keys = [keyOf('syncedAt'), ...emptyBuckets().map((_, index) => keyOf(index))];
       const texts = new Map(await storage.multiGet(keys));
-      const [syncedAt, ...buckets] = keys.map((key) => unpackStored(texts.get(key)));
-      if (syncedAt === null || buckets.includes(null)) return null;
-      stored = buckets;
-      return { items: buckets.flat(), syncedAt };
+      const [syncedAt, ...tables] = keys.map((key) => unpackStored(texts.get(key)));
+      if (syncedAt === null || tables.includes(null)) return null;
+      stored = tables.map(fromTable);
+      return { items: stored.flat(), syncedAt };
     },
 
     async write({ items, syncedAt }) {
       const buckets = emptyBuckets();
       for (const item of items) buckets[bucketOf(item.id)].push(item);
-      const rows = buckets.flatMap((records, index) =>
-        sameRecords(records, stored[index]) ? [] : [[keyOf(index), packStored(records)]],
+      const changed = buckets.flatMap((records, index) =>
+        sameRecords(records, stored[index]) ? [] : [[keyOf(index), packStored(toTable(records))]],
       );
       stored = buckets;
       try {
-        await storage.multiSet([...rows, [keyOf('syncedAt'), packStored(syncedAt)]]);
+        await storage.multiSet([...changed, [keyOf('syncedAt'), packStored(syncedAt)]]);
       } catch (error) {
         stored = [];
         throw error;

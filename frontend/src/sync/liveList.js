@@ -89,7 +89,8 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
   }
 
   function listen(earlierFailures = 0) {
-    stop();
+    stopListener?.();
+    timers.retry.cancel();
     // An unchanged record keeps its object, so its row does not render and its bucket is not written.
     function adopt(record) {
       const held = store.getState().byId.get(record.id);
@@ -121,6 +122,7 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
   /** Waits for a fresh answer from the server, listening again if the listener has ended. */
   function resume() {
     const { offline } = store.getState();
+    loseStep();
     publish(syncedAt === null ? { phase: 'loading', syncing: true } : { syncing: true });
     // On a network that leads nowhere a listener can stay silent. A first download may take as long as it needs.
     timers.offline.set(() => (offline || syncedAt !== null) && showOffline(), ANSWER_WITHIN_MS);
@@ -136,11 +138,11 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
     pause: stop,
 
     /** Shows this member their part of the list. What they may not see goes at once, even offline. */
-    open(viewer) {
+    async open(viewer) {
       member = viewer;
-      if (syncedAt === null) restore().catch(console.error);
-      else show(store.getState().items);
+      show(store.getState().items);
       resume();
+      if (syncedAt === null) await restore().catch(console.error);
     },
 
     /** The system may suspend or end the app from here on, without a word to the listener. */

@@ -17,16 +17,16 @@ export function createOrgData(firebase, { storage, connectivity, lifecycle }, ow
   const showOffline = () => lists.forEach((list) => list.showOffline());
   const anyOffline = () => lists.some((list) => list.store.getState().offline);
 
-  function whenOnline(run) {
+  function checkNetwork(ifOnline) {
     connectivity
       .isOnline()
-      .then((online) => following && (online ? run?.() : showOffline()))
+      .then((online) => following && (online ? ifOnline?.() : showOffline()))
       .catch(console.error);
   }
 
   function retry() {
     lists.forEach((list) => list.resume());
-    whenOnline(() => reconnect(firebase));
+    checkNetwork(() => reconnect(firebase));
   }
 
   function onConnectivity(online) {
@@ -48,8 +48,8 @@ export function createOrgData(firebase, { storage, connectivity, lifecycle }, ow
     /** Follows what a member may see, until the returned function is called. */
     follow(member) {
       following = true;
-      lists.forEach((list) => list.open(member));
-      whenOnline();
+      // Storage answers first, so that an offline start never flashes a failure before its rows.
+      Promise.all(lists.map((list) => list.open(member))).then(() => checkNetwork());
       if (!lifecycle.isForeground()) onLifecycle(false);
       const stops = [
         connectivity.subscribe(onConnectivity),

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useHasRole } from '../../context/SessionContext';
 import { useExportAssets } from '../../hooks/useExports';
-import { OptionSheet, RoundButton } from '../ui';
+import { OptionSheet, RoundButton, Stack } from '../ui';
 
 export default function AssetListActions({ view, onSelect }) {
   const { navigate } = useNavigation();
@@ -47,7 +47,7 @@ export default function AssetListActions({ view, onSelect }) {
   ];
 
   return (
-    <>
+    <Stack row gap="sm">
       <RoundButton kind="tinted" icon="ellipsis-horizontal" label="More" onPress={() => setOpen(true)} />
       {canManage && (
         <RoundButton kind="primary" icon="add" label="Add asset" onPress={() => navigate('AssetEdit')} />
@@ -58,6 +58,6 @@ export default function AssetListActions({ view, onSelect }) {
         options={canManage ? [...forManagers, ...forEveryone] : forEveryone}
         onClose={() => setOpen(false)}
       />
-    </>
+    </Stack>
   );
 }

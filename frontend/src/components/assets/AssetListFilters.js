@@ -1,45 +1,46 @@
 import { countByConcern, formatNumber } from '@picket/core';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { STATUS_LOOKS } from '../../constants/statuses';
 import { space } from '../../theme';
-import { ChipRail, ChoiceChip, PickerChip } from '../ui';
+import { ChipRail, ChoiceChip, CountTile, Stack } from '../ui';
 import AssetFilterChips from './AssetFilterChips';
-import StatusCounts from './StatusCounts';
 
 const CONCERNS = [
   { concern: 'missing', label: 'Missing', icon: 'flag' },
   { concern: 'unheard', label: 'Not heard', icon: 'volume-mute' },
   { concern: 'noBeacon', label: 'No beacon', icon: 'unlink' },
 ];
-const ORDERS = [
-  { value: 'lastSeen', label: 'Last seen', detail: 'Most recent first' },
-  { value: 'status', label: 'Status', detail: 'Missing and off site first' },
-];
 
-export default function AssetListFilters({ view, order, onOrder }) {
-  const { filters, counts, change, inScope, world } = view;
+/** Counts that are also filters. A concern has a chip only while some asset raises it. */
+export default function AssetListFilters({ view: { filters, counts, change, inScope, world } }) {
   const concerned = useMemo(() => countByConcern(inScope, world), [inScope, world]);
   const concerns = CONCERNS.filter(({ concern }) => concerned[concern] > 0 || concern === filters.concern);
+  const toggle = (filter, value) => change({ [filter]: filters[filter] === value ? null : value });
 
   return (
     <>
-      <StatusCounts counts={counts} value={filters.status} onChange={(status) => change({ status })} />
+      <Stack row gap="sm" align="stretch">
+        {Object.entries(STATUS_LOOKS).map(([status, look]) => (
+          <CountTile
+            key={status}
+            {...look}
+            role="checkbox"
+            count={counts[status]}
+            chosen={status === filters.status}
+            onPress={() => toggle('status', status)}
+          />
+        ))}
+      </Stack>
       <ChipRail style={styles.rail}>
         <AssetFilterChips filters={filters} onChange={change} />
-        <PickerChip
-          label="Sort"
-          anyLabel="Name"
-          options={ORDERS}
-          value={order === 'name' ? null : order}
-          onChange={(chosen) => onOrder(chosen ?? 'name')}
-        />
         {concerns.map(({ concern, label, icon }) => (
           <ChoiceChip
             key={concern}
             icon={icon}
             label={`${label} ${formatNumber(concerned[concern])}`}
             selected={concern === filters.concern}
-            onPress={() => change({ concern: concern === filters.concern ? null : concern })}
+            onPress={() => toggle('concern', concern)}
           />
         ))}
       </ChipRail>

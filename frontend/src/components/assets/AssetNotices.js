@@ -28,7 +28,10 @@ export default function AssetNotices({ asset }) {
   const canManage = useHasRole('manager');
   const whereabouts = useWhereabouts(asset);
   const now = useNow();
-  const linkBeacon = { label: 'Link a beacon', onPress: () => navigate('AssetEdit', { assetId: asset.id }) };
+  const linkBeacon = {
+    label: 'Link a beacon',
+    onPress: () => navigate('LinkBeacons', { assetId: asset.id }),
+  };
 
   return (
     <>
@@ -44,14 +47,14 @@ export default function AssetNotices({ asset }) {
         <Banner
           icon="unlink"
           title="No beacon yet"
-          message="Phones can follow it once it carries one."
+          message="Link one so that phones can follow it."
           action={canManage && linkBeacon}
         />
       )}
       {asset.beaconUuid && asset.lastSeenAt == null && (
         <Banner
           icon="radio"
-          title="Not heard yet"
+          title="Not seen yet"
           message="Switch its beacon on and bring a scanning phone near it."
         />
       )}

@@ -19,10 +19,9 @@ function AssetRow({ asset, selected, onPress, onLongPress }) {
   return (
     <Panel
       {...(selecting && { role: 'checkbox', 'aria-checked': selected })}
-      selected={selected}
       onPress={() => onPress(asset)}
       onLongPress={onLongPress && (() => onLongPress(asset))}
-      style={[styles.card, isMissing && !selected && styles.missing]}
+      style={[styles.card, isMissing && styles.missing, selected && styles.selected]}
     >
       {selecting ? (
         <View style={styles.tick}>
@@ -59,6 +58,8 @@ export default memo(AssetRow);
 const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', alignItems: 'flex-start', gap: space.md, padding: space.md },
   missing: { borderColor: colors.tones.bad.ink },
+  // A tint would swallow the tag chips, which wear the same one.
+  selected: { borderColor: colors.fill, boxShadow: `0 0 0 1px ${colors.fill}` },
   tick: { width: DISC_SIZE, height: DISC_SIZE, alignItems: 'center', justifyContent: 'center' },
   text: { flex: 1 },
   name: { flex: 1 },

@@ -13,7 +13,7 @@ export default function LastPosition({ asset }) {
   const { place, seen } = useWhereabouts(asset);
   const seenAt = useNow((now) => dayAndTime(asset.lastSeenAt, now));
   const accuracy =
-    asset.lastAccuracyM == null ? 'Last position' : `Within ${formatLength(asset.lastAccuracyM)}`;
+    asset.lastAccuracyM == null ? 'Last position' : `Accurate to ${formatLength(asset.lastAccuracyM)}`;
 
   return (
     <>

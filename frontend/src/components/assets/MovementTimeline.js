@@ -17,7 +17,7 @@ const LOOKS = {
 function Movement({ movement, isLast }) {
   const styles = useStyles();
   const { navigate } = useNavigation();
-  const { title, remarks } = describeMovement(movement);
+  const { title, remark } = describeMovement(movement);
   const time = useNow((now) => dayAndTime(movement.at, now));
   const { alertId } = movement;
   const Frame = alertId ? Touchable : View;
@@ -34,11 +34,11 @@ function Movement({ movement, isLast }) {
         <Words variant="small" tone="muted">
           {time}
         </Words>
-        {remarks.map((remark) => (
-          <Words key={remark} variant="small" tone="warn">
+        {remark && (
+          <Words variant="small" tone="warn">
             {remark}
           </Words>
-        ))}
+        )}
       </View>
       {alertId && <Icon name="chevron-forward" size={18} tone="muted" style={styles.chevron} />}
     </Frame>

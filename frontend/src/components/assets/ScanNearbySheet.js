@@ -1,4 +1,4 @@
-import { beaconKeyOf, countOf } from '@picket/core';
+import { countOf, indexByBeacon } from '@picket/core';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAssets } from '../../context/OrgDataContext';
@@ -37,7 +37,7 @@ export default function ScanNearbySheet({ assetId, typedUuid, onPick, onClose })
     typedUuid ? [typedUuid] : [],
   );
   const assets = useAssets(({ items }) => items);
-  const holders = useMemo(() => new Map(assets.map((asset) => [beaconKeyOf(asset), asset])), [assets]);
+  const holders = useMemo(() => indexByBeacon(assets), [assets]);
 
   function renderBeacon({ item }) {
     const holder = holders.get(item.key);

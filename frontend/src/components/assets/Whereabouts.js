@@ -18,7 +18,7 @@ export default function Whereabouts({ asset }) {
         </Words>
         {seen && (
           <Words variant="small" tone="muted" style={styles.seen}>
-            {` · ${seen}`}
+            {asset.currentSiteId ? ` · ${seen}` : ` · seen ${seen}`}
           </Words>
         )}
       </View>

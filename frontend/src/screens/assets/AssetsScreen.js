@@ -4,12 +4,13 @@ import { StyleSheet } from 'react-native';
 import AssetList from '../../components/assets/AssetList';
 import AssetListActions from '../../components/assets/AssetListActions';
 import AssetListFilters from '../../components/assets/AssetListFilters';
+import AssetSearchBar from '../../components/assets/AssetSearchBar';
 import NoAssets from '../../components/assets/NoAssets';
 import OfflineBar from '../../components/assets/OfflineBar';
 import SelectionActions from '../../components/assets/SelectionActions';
 import SelectionTitle from '../../components/assets/SelectionTitle';
 import ScanningBanner from '../../components/scanning/ScanningBanner';
-import { LoadFailure, LoadingCards, Page, SearchField, TitleBar } from '../../components/ui';
+import { LoadFailure, LoadingCards, Page, TitleBar } from '../../components/ui';
 import { useAssets } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
 import { useAssetFilters } from '../../hooks/useAssetFilters';
@@ -22,7 +23,7 @@ function summarize({ items, syncing }, { shown, isFiltered }) {
   return `${share}${countOf(items.length, 'asset')}${syncing ? ' · Updating…' : ''}`;
 }
 
-function Placeholder({ assets: { phase, error, retry } }) {
+function WithoutRows({ assets: { phase, error, retry } }) {
   if (phase === 'loading') return <LoadingCards count={8} />;
   if (phase === 'failed') return <LoadFailure what="assets" error={error} onRetry={retry} />;
   return <NoAssets />;
@@ -51,21 +52,16 @@ export default function AssetsScreen({ navigation, route }) {
       <OfflineBar list={assets} style={styles.pinned} />
       {hasAssets ? (
         <>
-          <SearchField
-            label="Search name or serial"
-            value={view.filters.search}
-            onChange={(search) => view.change({ search })}
-            style={styles.pinned}
-          />
+          <AssetSearchBar view={view} order={order} onOrder={setOrder} style={styles.pinned} />
           <AssetList view={view} selection={selection}>
             <ScanningBanner />
-            <AssetListFilters view={view} order={order} onOrder={setOrder} />
+            <AssetListFilters view={view} />
           </AssetList>
         </>
       ) : (
         <>
           <ScanningBanner style={styles.pinned} />
-          <Placeholder assets={assets} />
+          <WithoutRows assets={assets} />
         </>
       )}
     </Page>
