@@ -24,7 +24,11 @@ export const registerValuesSchema = z
 
 const importRowSchema = z
   .object({ id: idField, isNew: z.boolean('Say whether the asset is new'), values: registerValuesSchema })
-  .refine(({ isNew, values }) => !isNew || values.name !== undefined, 'Enter a name');
+  .refine(({ isNew, values }) => !isNew || values.name !== undefined, 'Enter a name')
+  .refine(
+    ({ values }) => Object.values(values).some((value) => value != null),
+    'A row has nothing to import',
+  );
 
 export const importAssetsSchema = z.object({
   rows: listField(importRowSchema, LIMITS.recordsPerCall, 'rows').refine(
