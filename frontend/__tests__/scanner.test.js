@@ -182,6 +182,22 @@ describe('in the background', () => {
     expect(phone.getState().pace).toBe('moving');
   });
 
+  test('a rough fix is followed by a precise one, only when a company beacon is heard', async () => {
+    const { phone, adapters } = await signedInPhone({
+      foreground: false,
+      accuracyM: 65,
+      beacons: [STRANGER],
+    });
+    const current = jest.spyOn(adapters.location, 'current');
+    current.mockImplementation(async () => ({ ...YARD, accuracyM: 5, at: Date.now() }));
+    await pass(MINUTE_MS - SECOND_MS);
+    expect(current).not.toHaveBeenCalled();
+
+    phone.placeBeacons([DRILL]);
+    await pass(15 * SECOND_MS);
+    expect(uploads()).toMatchObject([[{ accuracyM: 5 }]]);
+  });
+
   test('a run ends within 15 s when the server hangs, with its sighting stored', async () => {
     const { phone, state } = await signedInPhone({ foreground: false });
     api.reportSightings.mockReturnValue(new Promise(() => {}));
@@ -258,4 +274,26 @@ test('a call that merely lacked its sign-in token signs nobody out', async () =>
   await pass(MINUTE_MS);
   expect(endSession).not.toHaveBeenCalled();
   expect(state().queued).toBe(6);
+});
+
+test('giving the password again enrols again, so that a revocation bars the new sign-in', async () => {
+  await signedInPhone();
+  const [, onSignIn] = api.watchSignIn.mock.lastCall;
+  onSignIn({ userId: 'ana', authTime: 1 });
+  await pass(MINUTE_MS);
+  expect(api.registerDevice).toHaveBeenCalledTimes(1);
+
+  api.registerDevice.mockResolvedValue({ brokerUser: 'ana', secret: 'new', authTime: 2 });
+  onSignIn({ userId: 'ana', authTime: 2 });
+  await pass(MINUTE_MS);
+  expect(api.registerDevice).toHaveBeenCalledTimes(2);
+  expect(api.reportSightings.mock.lastCall[1].secret).toBe('new');
+});
+
+test('a secure store that cannot be read shows as a fault, not as a phone that scans', async () => {
+  const adapters = createStandIns(createPhone());
+  jest.spyOn(adapters.secrets, 'get').mockRejectedValue(new Error('locked'));
+  const scanner = createScanner({ firebase: {}, adapters });
+  await scanner.signIn({ userId: 'ana', orgId: 'works' });
+  expect(scanner.store.getState().faults).toEqual({ signIn: new Error('locked') });
 });

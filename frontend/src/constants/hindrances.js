@@ -40,7 +40,7 @@ export const HINDRANCE_WORDS = {
   location_approximate: {
     icon: 'location',
     title: SCANNING_OFF,
-    message: "Allow precise location. A rough one can't tell which side of a fence a beacon is on.",
+    message: 'Allow precise location. An approximate one can be kilometres out.',
     summary: 'No precise location',
     permission: 'location',
   },
@@ -66,17 +66,28 @@ export const HINDRANCE_WORDS = {
   },
 };
 
+const NOT_STARTED = {
+  icon: 'warning',
+  summary: "Scanning didn't start",
+  message: 'Close Picket and open it again. If it lasts, restart the phone.',
+  stopsScanning: true,
+};
+
 /** What can go wrong on a phone that is allowed to scan, by the scanner's name for the fault. */
 export const FAULT_WORDS = {
+  phone: NOT_STARTED,
+  signIn: NOT_STARTED,
   radio: {
     icon: 'bluetooth',
     summary: "Bluetooth isn't answering",
     message: 'Picket keeps trying. If it lasts, turn Bluetooth off and on again.',
+    stopsScanning: true,
   },
   location: {
     icon: 'location',
     summary: 'No position',
     message: "Check that Location is switched on in the phone's settings.",
+    stopsScanning: true,
   },
   weakFix: {
     icon: 'navigate',

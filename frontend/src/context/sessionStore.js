@@ -1,9 +1,13 @@
+import isEqual from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import { endSession, watchMembership, watchUser } from '../api/session';
 import { follow } from '../utils/follow';
 import { forgetSession, recallSession, rememberSession } from '../utils/storedSession';
 
 const NOBODY = { user: null, member: null, organization: null, error: null };
+
+// Listeners keyed on a record subscribe again whenever it is a new object.
+const unlessEqual = (next, held) => (isEqual(next, held) ? held : next);
 
 /** Keeps the scanner working for whoever is signed in. Gives the function that stops that. */
 function directScanner(session, scanner) {
@@ -17,7 +21,7 @@ function directScanner(session, scanner) {
       }),
       ({ gone, ...identity }) => {
         if (gone) scanner.signOut().catch(console.error);
-        else if (identity.userId) scanner.signIn(identity).catch(console.error);
+        else if (identity.userId) scanner.signIn(identity);
       },
     ),
     follow(
@@ -49,7 +53,12 @@ export function createSessionStore(firebase, { storage }, scanner) {
       if (offline) {
         if (phase === 'checking') set({ phase: 'failed' });
       } else if (member) {
-        set({ phase: 'member', member, organization, error: null });
+        set({
+          phase: 'member',
+          member: unlessEqual(member, get().member),
+          organization: unlessEqual(organization, get().organization),
+          error: null,
+        });
         rememberSession(storage, { user, member, organization }).catch(console.error);
       } else {
         set({ ...NOBODY, user, phase: 'noMembership' });

@@ -1,5 +1,6 @@
 import { beaconKey, blendSignal, decodeIBeacon, stopsScanning, unique } from '@picket/core';
 import { useCallback, useEffect, useState } from 'react';
+import { FAULT_WORDS } from '../constants/hindrances';
 import { useAdapters } from '../context/RuntimeContext';
 import { useHindrances, useScannerState } from './useScanning';
 
@@ -14,7 +15,7 @@ const FACTORY_UUIDS = [
   '2f234454-cf6d-4a0f-adf2-f4911ba9ffa6',
 ];
 
-const RADIO_FAILED = { title: "Bluetooth isn't answering", message: 'Turn it off and on, then try again.' };
+const RADIO_FAILED = { title: FAULT_WORDS.radio.summary, message: 'Turn it off and on, then try again.' };
 
 /**
  * Every beacon heard while `active`, linked or not and strongest first, each with its `key`, smoothed `rssi`

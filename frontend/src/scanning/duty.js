@@ -12,6 +12,8 @@ const rememberedIn = (state) =>
 
 const openList = ({ beacons, catalogVersion }) => ({ ...openBeaconList(beacons), catalogVersion });
 
+const scansOnScreen = ({ foreground, hindrances }) => foreground && !hindrances.some(stopsScanning);
+
 function isCheckInDue({ lastCheckIn, lastScan, beaconList, newestCatalogVersion, hindrances }) {
   if (!lastCheckIn || beaconList.catalogVersion === null) return true;
   return (
@@ -61,13 +63,14 @@ export async function startDuty(runtime, enrolment, onSightings) {
     if (ended || !isCheckInDue(state)) return;
     const at = Date.now();
     const hindrance = state.hindrances[0] ?? null;
+    const scannedAt = scansOnScreen(state) ? at : (state.lastScan?.at ?? 0);
     const answer = await enrolment.checkIn({
       hindrance,
       appVersion: adapters.device.appVersion,
       catalogVersion: state.beaconList.catalogVersion,
-      scannedAgoMs: state.lastScan && Math.max(0, at - state.lastScan.at),
+      scannedAgoMs: scannedAt ? Math.max(0, at - scannedAt) : null,
     });
-    const lastCheckIn = { at, hindrance, scannedAt: state.lastScan?.at ?? 0 };
+    const lastCheckIn = { at, hindrance, scannedAt };
     update({ lastCheckIn, ...(answer.beacons && { beaconList: openList(answer) }) });
     if (answer.beacons) await remember('beacons', answer);
   }
@@ -78,16 +81,13 @@ export async function startDuty(runtime, enrolment, onSightings) {
   }
 
   const [remembered, list] = await Promise.all([recall('scanning'), recall('beacons')]);
-  update({ ...OFF_DUTY, ...remembered, ...(list && { beaconList: openList(list) }), deviceId });
+  update({ ...remembered, ...(list && { beaconList: openList(list) }), deviceId });
   await enrolment.queue.size().catch(storageFault);
 
   const loop = createScanLoop(adapters, { beaconList: () => store.getState().beaconList, onScan, onFix });
   const stopScanning = follow(
     store,
-    ({ foreground, hindrances, beaconList }) => [
-      foreground && !hindrances.some(stopsScanning),
-      adapters.radio.needsUuids && beaconList.uuids.join(),
-    ],
+    (state) => [scansOnScreen(state), adapters.radio.needsUuids && state.beaconList.uuids.join()],
     ([scanning]) => (scanning ? loop.scanContinuously() : loop.stop()),
   );
   const stopRemembering = follow(store, rememberedIn, (state) => remember('scanning', state));

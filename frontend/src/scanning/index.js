@@ -10,7 +10,7 @@ import { startDuty } from './duty';
 import { isRevoked } from './enrolment';
 import { watchPhone } from './phoneState';
 import { createRoster } from './roster';
-import { createScannerStore } from './store';
+import { createScannerStore, faultRecorder } from './store';
 
 const REVOKED_KEY = phoneKey('revoked');
 const RETRY_EVERY_MS = 10 * SECOND_MS;
@@ -22,13 +22,6 @@ function waitAtMost(ms, work) {
   let timer;
   const timeUp = new Promise((resolve) => (timer = setTimeout(resolve, ms)));
   return Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
-}
-
-function faultRecorder(store) {
-  return (kind, error) => {
-    const { [kind]: before, ...others } = store.getState().faults;
-    if (before || error) store.setState({ faults: error ? { ...others, [kind]: error } : others });
-  };
 }
 
 /**
@@ -135,7 +128,8 @@ export function createScanner({ firebase, adapters }) {
         await roster.admit({ userId, orgId });
         await setRevoked(false);
         await beginDuty();
-      }),
+        runtime.noteFault('signIn', null);
+      }).catch((error) => runtime.noteFault('signIn', error)),
 
     /** Stops scanning at once. The queue and the push token are settled now or at the next connection. */
     async signOut() {

@@ -25,9 +25,10 @@ export function watchPhone({ firebase, adapters, store, noteFault }) {
     ]);
     const foreground = lifecycle.isForeground();
     judge({ radio: radioState, online, foreground, permissions: Object.fromEntries(answers) });
+    noteFault('phone', null);
   }
 
-  const refresh = () => oneAtATime(look).catch(console.error);
+  const refresh = () => oneAtATime(look).catch((error) => noteFault('phone', error));
 
   async function fetchPushToken() {
     try {

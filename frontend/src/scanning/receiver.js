@@ -13,9 +13,12 @@ import { newId } from '../utils/ids';
 
 // Long enough that the oldest fix a scan may use still has a neighbour to tell the phone's speed.
 const FIXES_KEPT_MS = 3 * FIX_LIFETIME_MS;
+const GOOD_ACCURACY_M = 30;
+
+const isGoodFix = (fix, now) => fix && now - fix.at <= SCAN_WINDOW_MS && fix.accuracyM <= GOOD_ACCURACY_M;
 
 /** Gathers the organization's beacons and the phone's fixes, and turns them into one sighting per beacon. */
-export function createReceiver({ device, location }, { isLinked, onFault }) {
+export function createReceiver(device, { isLinked, askForFix }) {
   let fixes = [];
   let hearings = new Map();
   let before = { hearings: new Map(), sighting: undefined };
@@ -28,19 +31,14 @@ export function createReceiver({ device, location }, { isLinked, onFault }) {
       .sort((a, b) => a.at - b.at);
   }
 
-  /** A phone at rest gets few fixes unasked, and it only needs one when there is something to report. */
-  function askForFix(now) {
-    if (fixes.length === 0 || now - fixes.at(-1).at > SCAN_WINDOW_MS) {
-      location.current().then(addFix, (error) => onFault('location', error));
-    }
-  }
-
   function startHearing(beacon, key, now) {
     const earlier = before.hearings.get(key);
     const unbroken = earlier && now - earlier.lastHeardAt <= SCAN_WINDOW_MS;
-    const hearing = { beacon, inRangeSince: unbroken ? earlier.inRangeSince : now, firstHeardAt: now };
-    if (hearings.size === 0) askForFix(now);
-    return { ...hearing, readings: 0, rssiSum: 0 };
+    const inRangeSince = unbroken ? earlier.inRangeSince : now;
+    // A phone at rest gets few and rough fixes, and needs a good one only when it has something to report.
+    if (hearings.size === 0 && !isGoodFix(fixes.at(-1), now)) askForFix();
+    hearings.set(key, { beacon, inRangeSince, firstHeardAt: now, readings: 0, rssiSum: 0 });
+    return hearings.get(key);
   }
 
   function sightingOf(hearing) {
@@ -59,8 +57,9 @@ export function createReceiver({ device, location }, { isLinked, onFault }) {
       const key = beaconKey(beacon);
       const now = Date.now();
       const hearing = hearings.get(key) ?? startHearing(beacon, key, now);
-      const { readings, rssiSum } = hearing;
-      hearings.set(key, { ...hearing, lastHeardAt: now, readings: readings + 1, rssiSum: rssiSum + rssi });
+      hearing.lastHeardAt = now;
+      hearing.readings += 1;
+      hearing.rssiSum += rssi;
     },
 
     /** Whether this scan has beacons to place after a silence, or somewhere else than the last scan did. */

@@ -9,17 +9,20 @@ const HURRY = { afterMs: 2 * SECOND_MS, scansInARow: 6 };
  * `onScan({ heard, sightings, faults })`. `beaconList()` gives the organization's beacons as they are now.
  */
 export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
-  const { radio, location } = adapters;
+  const { device, radio, location } = adapters;
   let scan = null;
   let stops = [];
   let faults = {};
   let continuous = false;
   let scansWithNews = 0;
 
-  const onFault = (kind, error) => {
+  const onFault = (kind) => (error) => {
     faults[kind] = error;
   };
-  const receiver = createReceiver(adapters, { isLinked: (beacon) => beaconList().has(beacon), onFault });
+  const receiver = createReceiver(device, {
+    isLinked: (beacon) => beaconList().has(beacon),
+    askForFix: () => location.current().then(addFix, onFault('location')),
+  });
 
   function addFix(fix) {
     receiver.addFix(fix);
@@ -36,9 +39,9 @@ export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
 
   function startListening() {
     const { uuids } = beaconList();
-    stops = [radio.listen({ uuids, onAdvertisement, onError: (error) => onFault('radio', error) })];
+    stops = [radio.listen({ uuids, onAdvertisement, onError: onFault('radio') })];
     // In the background, fixes come with each run.
-    if (continuous) stops.push(location.watch(addFix, (error) => onFault('location', error)));
+    if (continuous) stops.push(location.watch(addFix, onFault('location')));
   }
 
   function startScan(lengthMs) {
@@ -55,7 +58,7 @@ export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
     scansWithNews = hasNews ? scansWithNews + 1 : 0;
     scan = null;
     faults = {};
-    // After a fault the radio and the receiver are started afresh.
+    // After a fault the radio and the GPS are started afresh.
     if (!continuous || Object.keys(result.faults).length > 0) stops.splice(0).forEach((stop) => stop());
     if (continuous) startScan(SCAN_WINDOW_MS);
     resolve(onScan(result));

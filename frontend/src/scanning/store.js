@@ -34,3 +34,11 @@ export const createScannerStore = () =>
     pushToken: undefined,
     revoked: false,
   }));
+
+/** Makes `noteFault(kind, error)`, which shows a fault in the phone's health, or clears it given no error. */
+export function faultRecorder(store) {
+  return (kind, error) => {
+    const { [kind]: before, ...others } = store.getState().faults;
+    if (before || error) store.setState({ faults: error ? { ...others, [kind]: error } : others });
+  };
+}

@@ -2,8 +2,7 @@ import { countOf, stopsScanning } from '@picket/core';
 import { useFaults, useHindrances, useScannerState } from '../../hooks/useScanning';
 import { clockTime } from '../../utils/times';
 
-function describeListening({ linked, heard, online }) {
-  if (!online) return 'Offline. Sightings wait on this phone until it reconnects.';
+function describeListening({ linked, heard }) {
   if (linked === 0) return 'No beacons are linked to assets yet.';
   if (heard === undefined) return 'Listening for company beacons.';
   return heard > 0 ? `${countOf(heard, 'company beacon')} in range.` : 'No company beacons in range.';
@@ -15,7 +14,7 @@ function headline([worst], [fault], state) {
   }
   if (worst?.chosen) return { ...worst, tone: 'quiet' };
   if (worst && stopsScanning(worst.id)) {
-    const message = 'Assets near this phone go unseen. Alerts still arrive.';
+    const message = 'Assets near this phone go unseen.';
     return { icon: 'warning', tone: 'warn', title: 'Not scanning', message };
   }
   if (worst) {
@@ -23,6 +22,10 @@ function headline([worst], [fault], state) {
     return { icon: 'warning', tone: 'warn', title: 'Scanning only while open', message };
   }
   if (fault) return { icon: 'warning', tone: 'warn', title: 'Needs attention', message: `${fault.summary}.` };
+  if (!state.online) {
+    const message = 'Sightings wait on this phone until it reconnects.';
+    return { icon: 'cloud-offline', tone: 'brand', title: 'Scanning without a connection', message };
+  }
   return { icon: 'radio', tone: 'good', title: 'Scanning', message: describeListening(state) };
 }
 

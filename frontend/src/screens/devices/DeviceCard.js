@@ -39,7 +39,7 @@ function DeviceActions({ device, isThisPhone }) {
     const sure = await confirm({
       title: isThisPhone ? 'Revoke this phone?' : `Revoke ${device.userName}'s phone?`,
       message:
-        'It stops scanning and getting alerts at once, and erases its Picket data. Using it again takes the password.',
+        'It stops scanning and getting alerts at once, and erases its Picket data when it next connects. Using it again takes a password.',
       confirmLabel: 'Revoke device',
       destructive: true,
     });

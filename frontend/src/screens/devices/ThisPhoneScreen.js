@@ -58,12 +58,12 @@ export default function ThisPhoneScreen({ navigation }) {
         </Section>
       )}
 
-      <Activity />
-
-      <Section title="Your choice" note={PRIVACY_NOTE}>
+      <Section note={PRIVACY_NOTE}>
         <ScanSwitchRow />
         {enabled && <PauseRow />}
       </Section>
+
+      <Activity />
     </Page>
   );
 }
