@@ -11,6 +11,7 @@ export default {
   testTimeout: 120_000,
   projects: [
     nodeProject('unit', ['<rootDir>/core', '<rootDir>/backend/src', '<rootDir>/dev']),
-    nodeProject('server', ['<rootDir>/test']),
+    { ...nodeProject('server', ['<rootDir>/test']), testPathIgnorePatterns: ['<rootDir>/test/release/'] },
+    nodeProject('release', ['<rootDir>/test/release']),
   ],
 };
