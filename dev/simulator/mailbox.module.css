@@ -31,6 +31,7 @@
   width: 100%;
   padding: 7px 8px;
   border-radius: 12px;
+  background: var(--surface);
   color: var(--inkSoft);
   font-size: 13px;
   text-align: left;
