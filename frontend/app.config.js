@@ -53,6 +53,7 @@ function pluginsFor({ forStore, mapsKeys }) {
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-ble-plx', { bluetoothAlwaysPermission: REASONS.bluetooth }],
     './plugins/withBeaconScanning',
+    './plugins/withRoomyStorage',
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKeys.android, iosGoogleMapsApiKey: mapsKeys.ios }],
   ];
 }

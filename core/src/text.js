@@ -1,3 +1,4 @@
+const PLAIN_ASCII = /^[ -~]*$/;
 const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i' };
@@ -5,6 +6,8 @@ const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 
 /** Text as a search compares it: without letter case or accents. */
 export function foldText(text) {
+  // Normalizing is a slow native call on Hermes, and most names need none.
+  if (PLAIN_ASCII.test(text)) return text.toLowerCase();
   return text
     .toLowerCase()
     .normalize('NFD')

@@ -1,4 +1,6 @@
-import { StyleSheet, useColorScheme } from 'react-native';
+import { useSyncExternalStore } from 'react';
+import { Appearance, StyleSheet } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const corner = { control: 12, card: 20, sheet: 24, round: 999 };
@@ -75,7 +77,13 @@ export const palettes = {
   },
 };
 
-export const useColors = () => (useColorScheme() === 'dark' ? palettes.dark : palettes.light);
+const paletteFor = (colorScheme) => palettes[colorScheme] ?? palettes.light;
+
+// One system listener for the whole app, so that every component changes theme in the same render.
+const palette = createStore(() => paletteFor(Appearance.getColorScheme()));
+Appearance.addChangeListener(({ colorScheme }) => palette.setState(paletteFor(colorScheme), true));
+
+export const useColors = () => useSyncExternalStore(palette.subscribe, palette.getState);
 
 /** Makes the hook that gives a component its styles in the current theme. */
 export function themedStyles(describe) {

@@ -81,6 +81,12 @@ describe('Android', () => {
     expect(await readFile(source, 'utf8')).toContain('setManufacturerData(0x004C, new byte[]{0x02, 0x15})');
   });
 
+  test('has room for a large cached list beside the queue', async () => {
+    expect(await readFile(join(project, 'android/gradle.properties'), 'utf8')).toContain(
+      'AsyncStorage_db_size_in_MB=64',
+    );
+  });
+
   test('has no cleartext traffic or backup, and has the alert channel, the Maps key and our links', () => {
     const [application] = manifest.application;
     expect(application.$).toMatchObject({

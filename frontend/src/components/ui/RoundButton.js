@@ -27,7 +27,12 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  floating: { backgroundColor: colors.surface, boxShadow: colors.floatingShadow },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+    boxShadow: colors.floatingShadow,
+  },
   tinted: { backgroundColor: colors.tones.brand.tint },
   primary: { backgroundColor: colors.fill },
 }));
