@@ -1,3 +1,4 @@
+import { jest } from '@jest/globals';
 import { HOUR_MS, LIMITS, MINUTE_MS } from '@picket/core';
 import { liveBackend } from '../support/backends.js';
 import { BEACON_UUID, createYards, east, enrolPhone, inWords, minute } from '../support/tracking.js';
@@ -105,6 +106,18 @@ test('a sighting is late also when the newer one was not worth storing on the as
 
   await drill.see(900, minute(0.9));
   expect(inWords(await yards.alerts())).toEqual(['left A']);
+});
+
+test('the newest sighting sets the status, also when it is stored while an older crossing commits', async () => {
+  const { db } = yards.backend;
+  const slowBatch = db.batch();
+  const commit = slowBatch.commit.bind(slowBatch);
+  slowBatch.commit = () => drill.see(2, minute(0.8)).then(commit);
+  jest.spyOn(db, 'batch').mockReturnValueOnce(slowBatch);
+
+  await drill.see(900, minute(0.4));
+  expect((await drill.read()).status).toBe('on_site');
+  expect(inWords(await yards.alerts())).toEqual(['left A', 'returned A']);
 });
 
 test('a trip that arrives late, in several uploads, becomes movements without alerts', async () => {

@@ -19,16 +19,16 @@ export function stageIfUnchanged(batch, snapshot, fields) {
 }
 
 /**
- * Runs `work(batch, attempt)` until its batch commits without a conflict, and gives its `answer`.
- * `work` reads what it needs and gives `{ staged, answer }`; nothing is sent unless `staged` is true.
+ * Runs `work(batch, attempt)` until its batch commits without a conflict, and gives its last result.
+ * `work` reads what it needs each time. Nothing is sent unless its result says `staged`.
  */
 export async function commitOptimistically({ db, log }, work) {
   for (let attempt = 0; ; attempt += 1) {
     const batch = db.batch();
-    const { staged, answer } = await work(batch, attempt);
+    const result = await work(batch, attempt);
     try {
-      if (staged) await batch.commit();
-      return answer;
+      if (result.staged) await batch.commit();
+      return result;
     } catch (error) {
       if (!CONFLICTS.includes(error.code)) throw error;
       if (attempt + 1 === ATTEMPTS) {

@@ -38,9 +38,9 @@ function sightingsIn(scan, asset) {
   return JSON.parse(scan.get(sightingsField(asset.id)) ?? '[]');
 }
 
-/** A Map from each asset's id to the time of its newest stored sighting, or to `after` if none is later. */
-export async function readNewestTimes(org, assets, after) {
-  const timesOf = async (group) => {
+/** A Map from each asset's id to its stored sightings that are later than `after`. */
+export async function readSightingsAfter(org, assets, after) {
+  const readGroup = async (group) => {
     const ids = group.map(({ id }) => id);
     const { docs } = await org.scans
       .where('assetIds', 'array-contains-any', ids)
@@ -50,12 +50,10 @@ export async function readNewestTimes(org, assets, after) {
       .get();
     return group.map((asset) => [
       asset.id,
-      docs
-        .flatMap((scan) => sightingsIn(scan, asset))
-        .reduce((time, { seenAt }) => Math.max(time, seenAt), after),
+      docs.flatMap((scan) => sightingsIn(scan, asset)).filter(({ seenAt }) => seenAt > after),
     ]);
   };
-  return new Map((await Promise.all(chunk(assets, ASSETS_PER_QUERY).map(timesOf))).flat());
+  return new Map((await Promise.all(chunk(assets, ASSETS_PER_QUERY).map(readGroup))).flat());
 }
 
 /** An asset's latest sightings, newest first. Uploads overlap in time, so they are merged. */

@@ -3,6 +3,12 @@ import { nextFollowUpAt, statusAt } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { commitOptimistically, stageIfUnchanged } from './conflicts.js';
 
+const BEACON_FIELDS = ['beaconUuid', 'beaconMajor', 'beaconMinor'];
+const TRACKED_FIELDS = ['name', 'tagIds', 'status', 'lastSeenAt', 'tracking', 'followUpAt', 'missingSince'];
+
+export const readAssets = (db, refs) =>
+  db.getAll(...refs, { fieldMask: [...BEACON_FIELDS, ...TRACKED_FIELDS] });
+
 export const stateOf = (asset) => JSON.parse(asset.get('tracking') ?? 'null');
 
 export const followUpTimeOf = (asset) => asset.get('followUpAt')?.toMillis() ?? null;
@@ -27,7 +33,13 @@ export function stageState({ now }, batch, { asset, world, state }, otherFields)
 /** Commits `stage(batch, assets)`, which says whether it staged anything. A conflict reads them again. */
 export function reviseAssets(ctx, found, stage) {
   return commitOptimistically(ctx, async (batch, attempt) => {
-    const assets = attempt === 0 ? found : await ctx.db.getAll(...found.map(({ ref }) => ref));
+    const assets =
+      attempt === 0
+        ? found
+        : await readAssets(
+            ctx.db,
+            found.map(({ ref }) => ref),
+          );
     return {
       staged: stage(
         batch,

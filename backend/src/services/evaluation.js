@@ -1,37 +1,11 @@
-import { statusAt, STORE_EVERY_MS, track } from '@picket/core';
-import { readNewestTimes } from '../db/scans.js';
+import { statusAt, track } from '@picket/core';
 import { stageState, stateOf } from '../db/trackedAssets.js';
+import { stageAlerts } from './alerts.js';
 import { alertAbout, stageMovement } from './movements.js';
 
-function evaluate(world, { asset, sightings, before }) {
+/** What `track` makes of an asset's sightings: an outcome. `world` is `{ sites, timeZone }`. */
+export function evaluate(world, { asset, sightings, before = stateOf(asset) }) {
   return { asset, sightings, before, ...track({ ...world, sightings, state: before }) };
-}
-
-/** The time of a crossing that a newer sighting, which was not worth storing on the asset, may overrule. */
-function contestableAt({ before, movements }) {
-  const first = movements.find(({ reportedLate }) => !reportedLate);
-  return first && before && first.at < before.lastSeenAt + STORE_EVERY_MS ? first.at : null;
-}
-
-/** Runs `track` for each asset of an upload. `byAsset` holds the sightings by asset id. */
-export async function evaluateAssets({ org }, world, assets, byAsset) {
-  const outcomes = assets.map((asset) =>
-    evaluate(world, { asset, sightings: byAsset.get(asset.id), before: stateOf(asset) }),
-  );
-  const contestable = outcomes.filter(contestableAt);
-  if (contestable.length === 0) return outcomes;
-
-  const newest = await readNewestTimes(
-    org,
-    contestable.map(({ asset }) => asset),
-    Math.min(...contestable.map(contestableAt)),
-  );
-  return outcomes.map((outcome) => {
-    const lastSeenAt = newest.get(outcome.asset.id);
-    return lastSeenAt > contestableAt(outcome)
-      ? evaluate(world, { ...outcome, before: { ...outcome.before, lastSeenAt } })
-      : outcome;
-  });
 }
 
 function lastSeenBefore({ before, sightings }, at) {
@@ -49,7 +23,7 @@ function findingOf({ asset, sightings, state }) {
 }
 
 /** Stages what an outcome changes on its asset, and gives the alerts that it raises. */
-export function stageOutcome(ctx, batch, world, outcome) {
+function stageOutcome(ctx, batch, world, outcome) {
   const { asset, state, worthStoring, movements } = outcome;
   const finding = findingOf(outcome);
   if (!worthStoring && !finding && asset.get('status') === statusAt(state, ctx.now)) return [];
@@ -61,4 +35,10 @@ export function stageOutcome(ctx, batch, world, outcome) {
   );
   if (finding) alerts.push(finding);
   return alerts.map((alert) => alertAbout(asset, world, alert));
+}
+
+/** Stages outcomes whose alerts people get as one notice. */
+export function stageOutcomes(ctx, batch, { world, groupId, outcomes }) {
+  const alerts = outcomes.flatMap((outcome) => stageOutcome(ctx, batch, world, outcome));
+  stageAlerts(ctx, batch, { groupId, alerts });
 }

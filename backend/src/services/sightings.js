@@ -2,15 +2,13 @@ import { beaconKeyOf, canSee, groupBy, indexSites, screenUpload } from '@picket/
 import { readCatalog } from '../db/catalog.js';
 import { commitOptimistically } from '../db/conflicts.js';
 import { readLatestSightings, scanRefFor, stageScan } from '../db/scans.js';
+import { readAssets } from '../db/trackedAssets.js';
 import { deviceSignedOut, notFound } from '../errors.js';
-import { stageAlerts } from './alerts.js';
 import { authenticateDevice, stageLastScan } from './devices.js';
-import { evaluateAssets, stageOutcome } from './evaluation.js';
+import { evaluate, stageOutcomes } from './evaluation.js';
 import { siteNameOf } from './movements.js';
+import { followOverlooked, yieldToNewer } from './quietSightings.js';
 import { stageSiteReports } from './siteReports.js';
-
-const BEACON_FIELDS = ['beaconUuid', 'beaconMajor', 'beaconMinor'];
-const ASSET_FIELDS = [...BEACON_FIELDS, 'name', 'tagIds', 'status', 'tracking', 'missingSince'];
 
 /** The assets that these sightings are of. One that changed its beacon a moment ago is left out. */
 async function readHeardAssets({ db, org }, links, byBeacon) {
@@ -18,7 +16,7 @@ async function readHeardAssets({ db, org }, links, byBeacon) {
   if (keys.length === 0) return [];
   // In one order everywhere, so that overlapping commits queue instead of blocking each other.
   const refs = keys.sort().map((key) => org.assets.doc(links.get(key)));
-  const assets = await db.getAll(...refs, { fieldMask: ASSET_FIELDS });
+  const assets = await readAssets(db, refs);
   return assets
     .map((asset, i) => ({ asset, key: keys[i] }))
     .filter(({ asset, key }) => asset.exists && beaconKeyOf(asset.data()) === key);
@@ -55,31 +53,27 @@ async function stageUpload(ctx, batch, { device, scanRef, screened }) {
   });
   if (!organization.exists) throw deviceSignedOut();
   const catalog = await readCatalog(ctx.org, organization.get('catalogVersion'));
-  if (scan.exists) return { answer: receiptFor(screened, catalog.links, catalog) };
+  if (scan.exists) return { receipt: receiptFor(screened, catalog.links, catalog) };
 
   const byBeacon = groupBy(screened.sightings, ({ key }) => key);
   const heard = await readHeardAssets(ctx, catalog.links, byBeacon);
-  const answer = receiptFor(screened, new Set(heard.map(({ key }) => key)), catalog);
-  if (heard.length === 0) return { answer };
+  const receipt = receiptFor(screened, new Set(heard.map(({ key }) => key)), catalog);
+  if (heard.length === 0) return { receipt };
 
   const world = { sites: catalog.sites, timeZone: organization.get('timeZone') };
   const { byAsset, heardAt } = locateSightings(world, heard, byBeacon);
+  const evaluated = heard.map(({ asset }) => evaluate(world, { asset, sightings: byAsset.get(asset.id) }));
   const [outcomes] = await Promise.all([
-    evaluateAssets(
-      ctx,
-      world,
-      heard.map(({ asset }) => asset),
-      byAsset,
-    ),
+    yieldToNewer(ctx, world, evaluated),
     stageSiteReports(ctx, batch, catalog, heardAt),
   ]);
 
-  const alerts = outcomes.flatMap((outcome) => stageOutcome(ctx, batch, world, outcome));
-  stageAlerts(ctx, batch, { groupId: scanRef.id, alerts });
+  const evaluation = { world, groupId: scanRef.id, outcomes };
+  stageOutcomes(ctx, batch, evaluation);
   const siteNames = Object.fromEntries([...heardAt.keys()].map((id) => [id, siteNameOf(world, id)]));
   stageScan(ctx, batch, { ref: scanRef, device, byAsset, siteNames });
   stageLastScan(ctx, batch, device);
-  return { staged: true, answer };
+  return { staged: true, receipt, evaluation };
 }
 
 export async function reportSightings(callerCtx, upload) {
@@ -87,7 +81,11 @@ export async function reportSightings(callerCtx, upload) {
   const ctx = { ...callerCtx, org };
   const scanRef = scanRefFor(org, device, upload.sightings);
   const screened = screenUpload(upload, ctx.now);
-  return commitOptimistically(ctx, (batch) => stageUpload(ctx, batch, { device, scanRef, screened }));
+  const { receipt, evaluation } = await commitOptimistically(ctx, (batch) =>
+    stageUpload(ctx, batch, { device, scanRef, screened }),
+  );
+  if (evaluation) await followOverlooked(ctx, evaluation);
+  return receipt;
 }
 
 export async function listSightings({ org, member }, { assetId }) {

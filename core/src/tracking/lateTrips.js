@@ -2,7 +2,7 @@
 import { distanceM } from '../geo/points.js';
 import { hasDriftGuard, isPlain, metresAcross } from './drift.js';
 import { boundariesBetween, boundaryOf, followFix, placeAt } from './place.js';
-import { stepFor } from './trail.js';
+import { spotSlackM } from './trail.js';
 
 const CROSSINGS_KEPT = 12;
 
@@ -26,8 +26,8 @@ function siteIdsAt(index, { place, crossings }, time) {
 function mustHaveCrossed(boundary, previous, fix) {
   if (!hasDriftGuard(boundary.site)) return true;
   const startedClear = previous && metresAcross(boundary, previous) < -previous.accuracyM;
-  const leastMovedM = startedClear ? distanceM(previous, fix) - stepFor(previous) : 0;
-  return isPlain(fix, metresAcross(boundary, fix), leastMovedM);
+  const leastMovedM = startedClear ? distanceM(previous, fix) - spotSlackM(previous) : 0;
+  return isPlain(boundary, fix, metresAcross(boundary, fix), leastMovedM);
 }
 
 function beginTrip(index, state, previous, fix) {
@@ -36,6 +36,9 @@ function beginTrip(index, state, previous, fix) {
     mustHaveCrossed(boundaryOf(index, homeIds, siteId), previous, fix),
   );
   if (!isNews) return null;
+  // Before the first sighting that came in time, only the late ones can say where the asset started.
+  const wasHome = previous && boundariesBetween(homeIds, index.idsAround(previous)).length === 0;
+  if (fix.seenAt < state.firstSeenAt && !wasHome) return null;
   return { homeIds, endsBy: state.lastSeenAt, place: placeAt(homeIds, previous ?? fix), crossings: [] };
 }
 

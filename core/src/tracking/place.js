@@ -3,10 +3,9 @@
 //   settled   the last position that agreed with all of them
 //   trail     see trail.js
 //   doubts    the boundaries that later fixes dispute, each with the position settled before the dispute
-import { distanceM } from '../geo/points.js';
 import { unique } from '../lists.js';
 import { freshDoubt, weighFix } from './drift.js';
-import { extendTrail, isNewStep, startTrail } from './trail.js';
+import { addsNothingTo, extendTrail, isNewStep, startTrail } from './trail.js';
 
 export const positionOf = ({ lat, lng, accuracyM }) => ({ lat, lng, accuracyM });
 
@@ -39,13 +38,19 @@ function settledSiteIds(index, settled, doubts) {
 }
 
 /** The place under the sites as they are now drawn. It follows from positions alone, so needs no version. */
-export function placeAgain(index, { settled, trail, doubts: earlier }) {
-  const doubts = earlier.filter(({ siteId }) => index.byId.has(siteId));
-  return { siteIds: settledSiteIds(index, settled, doubts), settled, trail, doubts };
+export function placeAgain(index, { siteIds: earlierIds, settled, trail, doubts: earlier }) {
+  const standing = earlier.filter(({ siteId }) => index.byId.has(siteId));
+  const siteIds = settledSiteIds(index, settled, standing);
+  const redrawn = boundariesBetween(earlierIds, siteIds);
+  // Evidence for leaving a site is none for entering it.
+  const doubts = standing.map((doubt) =>
+    redrawn.includes(doubt.siteId) ? { ...doubt, ...freshDoubt(trail) } : doubt,
+  );
+  return { place: { siteIds, settled, trail, doubts }, redrawn };
 }
 
-const addsNothingTo = (settled, fix) =>
-  fix.accuracyM > 2 * settled.accuracyM && distanceM(settled, fix) < fix.accuracyM;
+const cross = (siteIds, { type, siteId }) =>
+  type === 'left' ? without(siteIds, [siteId]) : [...siteIds, siteId];
 
 function weighBoundaries(index, place, fix) {
   const differing = boundariesBetween(place.siteIds, index.idsAround(fix));
@@ -75,22 +80,23 @@ export function followFix(index, place, fix) {
 
   const decided = doubts.length < verdicts.length;
   const settles = decided || (doubts.length === 0 && !addsNothingTo(place.settled, fix));
-  const settled = settles ? positionOf(fix) : place.settled;
 
   // A dismissed doubt may have drawn the trail over the edge, and the next one must not start from there.
   const strayed = verdicts.some(
-    ({ before, doubt }) => !doubt && before.from.seenAt < place.trail.at(-1).seenAt,
+    ({ before, doubt }) => !doubt && before.from.at(-1).seenAt < place.trail.at(-1).seenAt,
   );
   const stepped = crossings.length > 0 || strayed || isNewStep(place.trail, fix);
+  const reweighed = verdicts.some(({ before, doubt }) => before.evidence !== (doubt?.evidence ?? 0));
 
   return {
     place: {
-      siteIds: crossings.length > 0 ? settledSiteIds(index, settled, doubts) : place.siteIds,
-      settled,
+      siteIds:
+        crossings.length > 0 ? index.smallestFirst(crossings.reduce(cross, place.siteIds)) : place.siteIds,
+      settled: settles ? positionOf(fix) : place.settled,
       trail: stepped ? extendTrail(place.trail, fix) : place.trail,
       doubts,
     },
     crossings,
-    notable: stepped || verdicts.some(({ before, doubt }) => before.evidence !== (doubt?.evidence ?? 0)),
+    notable: stepped || reweighed || doubts.length > place.doubts.length,
   };
 }

@@ -1,8 +1,9 @@
 import { indexSites } from '../geo/siteIndex.js';
 import { MINUTE_MS, UNKNOWN_AFTER_MS } from '../limits.js';
+import { fixProblem } from './fixes.js';
 import { findLateTrips, logCrossings } from './lateTrips.js';
 import { forgiveMarks, judgeCrossing } from './marks.js';
-import { boundariesBetween, followFix, placeAgain, placeAt, positionOf } from './place.js';
+import { followFix, placeAgain, placeAt, positionOf } from './place.js';
 
 /** A resting asset is stored this often, so its stored `lastSeenAt` can be this far behind. */
 export const STORE_EVERY_MS = MINUTE_MS;
@@ -11,6 +12,7 @@ const NEVER_SEEN = {
   status: 'unknown',
   currentSiteId: null,
   lastSiteId: null,
+  firstSeenAt: null,
   lastSeenAt: null,
   lastFix: null,
   place: null,
@@ -40,8 +42,7 @@ function moveTo(state, place) {
 /** Sites may have been drawn, redrawn or deleted since the state was stored. That alone raises nothing. */
 function takeSites({ index }, result) {
   const { state } = result;
-  const place = placeAgain(index, state.place);
-  const redrawn = boundariesBetween(state.place.siteIds, place.siteIds);
+  const { place, redrawn } = placeAgain(index, state.place);
   if (redrawn.length > 0) {
     state.marks = forgiveMarks(state.marks, redrawn);
     result.worthStoring = true;
@@ -67,6 +68,7 @@ function takeTimely({ index, timeZone }, result, fix) {
     ? followFix(index, state.place, fix)
     : { place: placeAt(index.idsAround(fix), fix), crossings: [], notable: true };
   moveTo(state, place);
+  state.firstSeenAt ??= fix.seenAt;
   state.lastSeenAt = fix.seenAt;
   state.lastFix = positionOf(fix);
   if (state.lateTrip && fix.seenAt - state.lateTrip.endsBy > UNKNOWN_AFTER_MS) state.lateTrip = null;
@@ -93,7 +95,7 @@ export function track({ sites, sightings, state: stored, timeZone = 'UTC' }) {
   const state = { ...before };
   const result = { state, worthStoring: false, movements: [], alerts: [] };
 
-  const fixes = inTimeOrder(sightings);
+  const fixes = inTimeOrder(sightings.filter((fix) => !fixProblem(fix)));
   const late = before.place ? fixes.filter((fix) => fix.seenAt <= before.lastSeenAt) : [];
   const timely = fixes.slice(late.length);
 
