@@ -50,6 +50,11 @@ describe('what blocks a save', () => {
     ['a bow tie across longitude 180', polygon(BOW_TIE, FIJI), 'Edges must not cross'],
     ['a corner on another edge', polygon('0,0 100,0 100,100 50,0 0,100'), 'Edges must not cross'],
     ['an edge that doubles back', polygon('0,0 100,0 60,0 60,60'), 'Edges must not cross'],
+    [
+      'a lost minus sign',
+      { shape: 'polygon', vertices: [CHICAGO, at([0, 90]), { lat: 41.88, lng: 87.63 }] },
+      'Corners must be within 2,000 km',
+    ],
     ['three points in a line', polygon('0,0 50,50 100,100'), 'The boundary encloses no area'],
     ['five points in a line', polygon('0,0 10,0 40,0 20,0 90,0'), 'The boundary encloses no area'],
     [

@@ -77,7 +77,9 @@ test('a concave site is drawn, an asset is added by scanning, and it leaves thro
   await expect(button(page, 'Drill, Off site')).toBeVisible();
   await openTab(page, 'Sites');
   await expect(shown(page, '1 off site')).toBeVisible();
-  await expect.poll(() => phoneIn(page).read('pushes')).toMatchObject([{ message: /^Drill left Yard/ }]);
+  await expect
+    .poll(() => phoneIn(page).read('pushes'))
+    .toMatchObject([{ message: expect.stringMatching(/^Drill left Yard/) }]);
 });
 
 test('a fence is walked, a circle is tried beside it, and a failed save is retried', async ({

@@ -52,6 +52,9 @@ async function stockTown(company) {
   );
 }
 
+// A map keeps its zoom when the window grows, so it is framed on the smaller phone.
+test.use({ viewport: { width: 320, height: 640 } });
+
 test('the Sites list and form', async ({ page, company }) => {
   await openAs(page, company.admin);
   await openTab(page, 'Sites');
@@ -85,7 +88,30 @@ test('the Sites list and form', async ({ page, company }) => {
   await capture(page, 'site-edit-failed');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
+  await expect(shown(page, /^Offline – last synced/)).toBeVisible();
   await capture(page, 'sites-offline');
+});
+
+test('before sites have loaded', async ({ page, company }) => {
+  async function captureTabs(state, sign) {
+    await page.reload();
+    for (const tab of ['Sites', 'Map']) {
+      await openTab(page, tab);
+      await expect(sign).toBeVisible();
+      await capture(page, `${tab.toLowerCase()}-${state}`);
+    }
+  }
+  await openAs(page, company.admin);
+  await page.addInitScript(() => {
+    for (const key of Object.keys(localStorage)) if (key.includes(':sites:')) localStorage.removeItem(key);
+  });
+  await phoneIn(page).setState({ airplane: true });
+  await captureTabs('failed', shown(page, /^Couldn't load sites/));
+
+  // Firestore asks nothing until sign-in has answered.
+  await page.route(/accounts:lookup/, () => {});
+  await phoneIn(page).setState({ airplane: false });
+  await captureTabs('loading', page.getByRole('progressbar', { name: 'Loading' }));
 });
 
 test('drawing', async ({ page, company }) => {
@@ -114,7 +140,6 @@ test('drawing', async ({ page, company }) => {
 });
 
 test('the map', async ({ page, company }) => {
-  await page.setViewportSize({ width: 320, height: 640 });
   await openAs(page, company.admin);
   await openTab(page, 'Map');
   await expect(shown(page, 'No sites yet')).toBeVisible();

@@ -6,12 +6,15 @@ import { edgesMeet, flatEdges, leftOf, lengthOf } from './edges.js';
 const SAME_CORNER_M = 0.005;
 const THINNEST_M = 0.05;
 const SMALLEST_AREA_M2 = 1;
+// A lost minus sign would stretch a site over a continent, and nothing would ever leave it.
+const WIDEST_KM = 2000;
 
 export const BOUNDARY_PROBLEMS = {
   tooFew: `At least ${LIMITS.corners.min} points`,
   tooMany: `At most ${LIMITS.corners.max} points`,
   crossing: 'Edges must not cross',
   noArea: 'The boundary encloses no area',
+  tooWide: `Corners must be within ${formatNumber(WIDEST_KM)} km`,
   noCenter: 'Place the centre of the circle',
   radius: `Radius must be from ${LIMITS.radiusM.min} to ${formatNumber(LIMITS.radiusM.max)} m`,
 };
@@ -48,6 +51,9 @@ function polygonProblem(vertices) {
   if (vertices.length > LIMITS.corners.max) return BOUNDARY_PROBLEMS.tooMany;
   if (liesInOneLine(vertices)) return BOUNDARY_PROBLEMS.noArea;
   if (crossingEdges(vertices).length > 0) return BOUNDARY_PROBLEMS.crossing;
+  if (vertices.some((vertex) => distanceM(vertex, vertices[0]) > WIDEST_KM * 1000)) {
+    return BOUNDARY_PROBLEMS.tooWide;
+  }
   return siteAreaM2({ shape: 'polygon', vertices }) < SMALLEST_AREA_M2 ? BOUNDARY_PROBLEMS.noArea : null;
 }
 

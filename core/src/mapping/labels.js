@@ -16,7 +16,10 @@ function spotsFor(site, view, size) {
   const [southWest, northEast] = extentOfSite(site).map((point) => toScreen(view, point));
   const [x, y] = [(southWest.x + northEast.x) / 2, (southWest.y + northEast.y) / 2];
   const reach = Math.max(southWest.y - y, CLUSTER_POINTS / 2) + size.height / 2 + GAP_POINTS;
-  return [reach, -reach, reach + CLUSTER_POINTS / 2].map((down) => ({ ...size, x, y: y + down }));
+  // The name of a site near the side of the screen slides inwards, so that it is not cut off.
+  const inset = size.width / 2 + GAP_POINTS;
+  const slid = x > 0 && x < view.width ? Math.max(inset, Math.min(view.width - inset, x)) : x;
+  return [reach, -reach, reach + CLUSTER_POINTS / 2].map((down) => ({ ...size, x: slid, y: y + down }));
 }
 
 /** Where sites' names fit without covering a cluster or each other: `{ site, point, width, height }`. */

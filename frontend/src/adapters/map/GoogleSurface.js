@@ -1,5 +1,5 @@
 import { ZOOM } from '@picket/core';
-import { useImperativeHandle, useRef, useState } from 'react';
+import { useImperativeHandle, useRef } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import MapView, { PROVIDER_GOOGLE } from 'react-native-maps';
 import { cameraOfRegion, toNativeCamera, toPoint } from './conversions';
@@ -35,8 +35,6 @@ export default function GoogleSurface({
   onMoveEnd,
 }) {
   const map = useRef(null);
-  // iOS jumps to `initialCamera` whenever it changes.
-  const [firstCamera] = useState(() => toNativeCamera(initialCamera));
   useImperativeHandle(
     ref,
     () => ({ moveTo: (camera) => map.current.animateCamera(toNativeCamera(camera)) }),
@@ -56,7 +54,7 @@ export default function GoogleSurface({
       ref={map}
       provider={PROVIDER_GOOGLE}
       style={StyleSheet.absoluteFill}
-      initialCamera={firstCamera}
+      initialCamera={toNativeCamera(initialCamera)}
       minZoomLevel={ZOOM.min}
       maxZoomLevel={ZOOM.max}
       mapType={satellite ? 'hybrid' : 'standard'}

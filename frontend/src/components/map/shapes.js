@@ -4,7 +4,7 @@ import { palettes, useColors } from '../../theme';
 const OWN_DOT_POINTS = 7;
 const LOOKS = {
   faint: { stroke: 0.45, fill: 0.07, strokeWidth: 1.5 },
-  speck: { stroke: 0.6, fill: 0.4, strokeWidth: 1 },
+  speck: { stroke: 0.9, fill: 0.55, strokeWidth: 1 },
   normal: { stroke: 1, fill: 0.16, strokeWidth: 2 },
   chosen: { stroke: 1, fill: 0.3, strokeWidth: 3 },
 };

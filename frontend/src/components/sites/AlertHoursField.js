@@ -3,8 +3,9 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useOrganization } from '../../context/SessionContext';
 import { space } from '../../theme';
-import { ChoiceChip, FieldError, OptionSheet, Row, Section, Stack, SwitchRow } from '../ui';
-import { timeOfDay, WEEK } from './siteWords';
+import { FieldError, OptionSheet, Row, Section, Stack, SwitchRow } from '../ui';
+import DayPicker from './DayPicker';
+import { timeOfDay } from './siteWords';
 
 const EVERY_NIGHT = { days: [0, 1, 2, 3, 4, 5, 6], startMin: 18 * 60, endMin: 6 * 60 };
 const TIMES = Array.from({ length: 48 }, (_, i) => ({ value: i * 30, label: timeOfDay(i * 30) }));
@@ -22,31 +23,18 @@ export default function AlertHoursField({ form }) {
     onChange(always ? null : lastHours);
   }
 
-  function toggleDay(day) {
-    const days = hours.days.includes(day)
-      ? hours.days.filter((each) => each !== day)
-      : [...hours.days, day].sort();
-    onChange({ ...hours, days });
-  }
-
-  const note = `Times are in ${timeZone.split('/').at(-1).replaceAll('_', ' ')} time. Outside these hours a crossing is recorded without an alert, and whatever is still out when they begin raises one.`;
+  const note = `In ${timeZone.split('/').at(-1).replaceAll('_', ' ')} time. Outside these hours a crossing is recorded without an alert, and whatever is still out when they begin raises one.`;
   return (
     <>
       <Section title="Alert hours" note={hours && note}>
         <SwitchRow icon="time-outline" label="At all hours" value={!hours} onChange={setAlways} />
         {hours && (
           <Stack gap="xs" style={styles.days}>
-            <Stack row wrap role="group" aria-label="Days on which the hours begin" style={styles.chips}>
-              {WEEK.map(({ day, name, short }) => (
-                <ChoiceChip
-                  key={day}
-                  label={short}
-                  aria-label={name}
-                  selected={hours.days.includes(day)}
-                  onPress={() => toggleDay(day)}
-                />
-              ))}
-            </Stack>
+            <DayPicker
+              label="Days on which the hours begin"
+              days={hours.days}
+              onChange={(days) => onChange({ ...hours, days })}
+            />
             <FieldError message={fieldState.error?.days?.message} />
           </Stack>
         )}
@@ -80,7 +68,4 @@ export default function AlertHoursField({ form }) {
   );
 }
 
-const styles = StyleSheet.create({
-  days: { paddingHorizontal: space.lg, paddingVertical: space.sm },
-  chips: { rowGap: 0, columnGap: space.xs },
-});
+const styles = StyleSheet.create({ days: { padding: space.md } });

@@ -5,6 +5,7 @@ import { corner, themedStyles, useColors } from '../../theme';
 import StillMap from '../map/StillMap';
 import { IconDisc, Panel, Row } from '../ui';
 import { boundaryShapes } from './boundaryShapes';
+import BoundarySketch from './BoundarySketch';
 import OutlineThumbnail from './OutlineThumbnail';
 import { describeBoundary } from './siteWords';
 
@@ -31,7 +32,7 @@ export default function BoundaryPreview({ boundary, problem, invalid, onPress })
       <View style={styles.picture}>
         {isUndrawn(boundary) ? (
           <View style={styles.middle}>
-            <IconDisc icon="shapes" tone="good" size={72} />
+            <BoundarySketch />
           </View>
         ) : (
           <StillMap
@@ -45,7 +46,7 @@ export default function BoundaryPreview({ boundary, problem, invalid, onPress })
           />
         )}
       </View>
-      <Row {...words} trailing={<IconDisc icon="pencil" size={36} />} />
+      <Row {...words} trailing={<IconDisc icon="create-outline" size={36} />} />
     </Panel>
   );
 }

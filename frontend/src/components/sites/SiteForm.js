@@ -26,7 +26,7 @@ export default function SiteForm({ site }) {
         </>
       }
     >
-      <FormField form={form} name="name" label="Name" placeholder="North Yard" autoCapitalize="words" />
+      <FormField form={form} name="name" label="Name" autoCapitalize="words" />
       <Section bare title="Boundary">
         <BoundaryPreview
           boundary={drawing.boundary}

@@ -31,8 +31,8 @@ export function useDrawingCamera({ map, boundary, otherSites, fix, top }) {
 
   function reveal(points) {
     const { view } = map;
-    const isPlain = view?.zoom >= DISTRICT_ZOOM && points.length === 1 && isInView(view, points[0], padding);
-    if (!isPlain) jumpTo(points);
+    if (points.length > 1 || !view || view.zoom < DISTRICT_ZOOM) jumpTo(points);
+    else if (!isInView(view, points[0], padding)) map.show(points, { maxZoom: view.zoom });
   }
 
   return { opening, jumpTo, reveal, fit: () => jumpTo(everything()), noteTouch };

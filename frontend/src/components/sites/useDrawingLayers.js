@@ -1,6 +1,6 @@
 import { clusterPins, handlesOf, metresPerPoint, perimeterM } from '@picket/core';
 import { useMemo } from 'react';
-import { TOUCH_TARGET } from '../../theme';
+import { palettes, TOUCH_TARGET } from '../../theme';
 import { areaShape, discShape, ownPositionShapes, useMapTones } from '../map/shapes';
 import { boundaryShapes } from './boundaryShapes';
 import { handleMarker } from './handleMarkers';
@@ -13,6 +13,7 @@ const CROWDED_EDGE_POINTS = 32;
 export function useDrawingLayers({ drawing, view, satellite, fix, pins, otherSites }) {
   const tones = useMapTones(satellite);
   const { boundary, shown, chosen } = drawing;
+  const speckInk = satellite ? palettes.dark.ink : tones.quiet.ink;
   const scale = view ? metresPerPoint(view) : 1;
 
   const surroundings = useMemo(
@@ -22,9 +23,9 @@ export function useDrawingLayers({ drawing, view, satellite, fix, pins, otherSit
   const assetDots = useMemo(
     () =>
       (view ? clusterPins(pins, view) : []).map(({ id, point, pins: held }) =>
-        discShape(`assets ${id}`, point, (3 + Math.log2(held.length)) * scale, tones.quiet.ink, 'speck'),
+        discShape(`assets ${id}`, point, (3 + Math.log2(held.length)) * scale, speckInk, 'speck'),
       ),
-    [pins, view, scale, tones],
+    [pins, view, scale, speckInk],
   );
   const outline = useMemo(() => boundaryShapes(shown, tones), [shown, tones]);
 
