@@ -1,12 +1,20 @@
-import { useSites, useTags } from '../../context/OrgDataContext';
+import { useMemo } from 'react';
+import { useAssets, useSites, useTags } from '../../context/OrgDataContext';
 import { PickerChip } from '../ui';
 
 const optionsOf = (records) => records.map(({ id, name }) => ({ value: id, label: name }));
 
+/** Staff see only part of the register, so most of the organization's tags would match nothing for them. */
+function useTagsInUse(chosenId) {
+  const assets = useAssets(({ items }) => items);
+  const inUse = useMemo(() => new Set(assets.flatMap(({ tagIds }) => tagIds)), [assets]);
+  return useTags(({ items }) => items).filter(({ id }) => inUse.has(id) || id === chosenId);
+}
+
 /** The site and tag chips for `useAssetFilters`. They go inside a ChipRail. */
 export default function AssetFilterChips({ filters, onChange }) {
   const sites = useSites(({ items }) => items);
-  const tags = useTags(({ items }) => items);
+  const tags = useTagsInUse(filters.tagId);
   return (
     <>
       {sites.length > 0 && (

@@ -1,5 +1,5 @@
 import { beaconFields, beaconKeyOf, NO_BEACON, normalizeUuid } from '@picket/core';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet } from 'react-native';
 import { ActionButton, Banner, FormField, Section, Stack } from '../ui';
@@ -20,9 +20,14 @@ export default function BeaconFields({ form, asset }) {
   });
   const startsAfresh = asset?.lastSeenAt != null && typedKey !== beaconKeyOf(asset);
 
+  // The three parts are one identity, so mending one can mend an error that shows beside another.
+  const checkAgain = useEffectEvent(() => {
+    if (FIELDS.some((field) => form.getFieldState(field).invalid)) form.trigger(FIELDS);
+  });
+  useEffect(() => checkAgain(), [uuid, major, minor]);
+
   function fill(values) {
     for (const field of FIELDS) form.setValue(field, String(values[field] ?? ''), { shouldDirty: true });
-    form.clearErrors(FIELDS);
   }
 
   function scan() {
