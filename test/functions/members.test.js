@@ -2,6 +2,7 @@ import { isolatedBackend } from '../support/backends.js';
 import { randomUUID } from 'node:crypto';
 import { createCompany } from '../support/company.js';
 import { countIn, dataOf } from '../support/database.js';
+import { createJoinCode } from '../support/joining.js';
 
 const NEEDS_AN_ADMIN = 'Organization needs an admin';
 const backend = isolatedBackend();
@@ -12,8 +13,7 @@ beforeEach(async () => {
 });
 
 const adminCount = () => countIn(org.members.where('role', '==', 'admin'));
-const createCode = async () =>
-  (await admin.call('createJoinCode', { role: 'staff', expiresInDays: 7, maxUses: 9 })).code;
+const createCode = () => createJoinCode(admin, { maxUses: 9 });
 const isRevoked = async (code) => (await dataOf(org.joinCodes.doc(code))).revoked;
 
 test('a change of role applies to the next call, and a field that is left out stays', async () => {

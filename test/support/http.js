@@ -25,3 +25,9 @@ export async function idTokenFor({ email, password }) {
   const url = `http://${HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=local`;
   return (await post(url, { email, password, returnSecureToken: true })).idToken;
 }
+
+/** The Auth emulator keeps the links that it would have mailed. */
+export async function passwordResetLinkFor(email) {
+  const response = await fetch(`http://${HOST}:${ports.auth}/emulator/v1/projects/${PROJECT_ID}/oobCodes`);
+  return (await response.json()).oobCodes.findLast((sent) => sent.email === email).oobLink;
+}

@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@picket/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import ipaddr from 'ipaddr.js';
+import { commitOptimistically, stageIfUnchanged } from '../db/conflicts.js';
 import { joinGuessesIn } from '../db/refs.js';
 import { sweep } from '../db/sweep.js';
 import { digest } from '../digest.js';
@@ -18,24 +19,32 @@ function networkOf(request) {
   return ipaddr.process(address).toByteArray().slice(0, IPV6_NETWORK_BYTES).join('.');
 }
 
-/** Refuses a network that has tried too many wrong codes. Gives the function that counts one more. */
-export async function allowGuess({ db, now, request, log }) {
-  const ref = joinGuessesIn(db).doc(digest(networkOf(request)));
-  const owedMs = (record) => Math.max(0, (record.get('forgivenAt') ?? 0) - now);
-  const owed = owedMs(await ref.get());
+const owedMs = (record, now) => (record.get('forgivenAt') ?? 0) - now;
 
-  if (owed > (WRONG_GUESSES_AT_ONCE - 1) * FORGIVEN_EVERY_MS) {
-    log.warn('Join code guessing was held back');
+function countWrongGuess(ctx, firstRead) {
+  const { ref } = firstRead;
+  return commitOptimistically(ctx, async (batch, attempt) => {
+    const record = attempt === 0 ? firstRead : await ref.get();
+    // Only the first guess of a run can meet a conflict. The rest add without waiting for one another.
+    const first = { forgivenAt: ctx.now + FORGIVEN_EVERY_MS };
+    if (owedMs(record, ctx.now) > 0)
+      batch.update(ref, { forgivenAt: FieldValue.increment(FORGIVEN_EVERY_MS) });
+    else if (record.exists) stageIfUnchanged(batch, record, first);
+    else batch.create(ref, first);
+    return { staged: true };
+  });
+}
+
+/** Refuses a network that has tried too many wrong codes. Gives the function that counts one more. */
+export async function allowGuess(ctx) {
+  const record = await joinGuessesIn(ctx.db)
+    .doc(digest(networkOf(ctx.request)))
+    .get();
+  if (owedMs(record, ctx.now) > (WRONG_GUESSES_AT_ONCE - 1) * FORGIVEN_EVERY_MS) {
+    ctx.log.warn('Join code guessing was held back');
     throw refusal('resource-exhausted', 'Too many wrong codes from this network. Try again in a minute');
   }
-
-  // Only the first guess of a run needs a transaction. The rest add without waiting for one another.
-  if (owed > 0)
-    return () => ref.set({ forgivenAt: FieldValue.increment(FORGIVEN_EVERY_MS) }, { merge: true });
-  return () =>
-    db.runTransaction(async (transaction) => {
-      transaction.set(ref, { forgivenAt: now + owedMs(await transaction.get(ref)) + FORGIVEN_EVERY_MS });
-    });
+  return () => countWrongGuess(ctx, record);
 }
 
 export function forgetOldGuesses({ db, now }) {

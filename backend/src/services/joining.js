@@ -1,4 +1,5 @@
 import { BAD_JOIN_CODE, joinAsNewUserSchema, joinCodeState } from '@picket/core';
+import { commitOptimistically, stageIfUnchanged } from '../db/conflicts.js';
 import { accountRef, orgRefsAbove } from '../db/refs.js';
 import { conflict, invalid } from '../errors.js';
 import { validate } from '../middleware/validate.js';
@@ -19,11 +20,11 @@ async function findOpenCode(ctx, code) {
   return record.ref;
 }
 
-/** Spends one use and adds the member, both or neither. */
+/** Spends one use and adds the member, both or neither. It takes no lock, as a whole crew may join at once. */
 async function redeem(ctx, codeRef, person) {
   const org = orgRefsAbove(codeRef);
-  await ctx.db.runTransaction(async (transaction) => {
-    const [record, account, former] = await transaction.getAll(
+  await commitOptimistically(ctx, async (batch) => {
+    const [record, account, former] = await ctx.db.getAll(
       codeRef,
       accountRef(ctx.db, person.userId),
       org.formerMembers.doc(person.userId),
@@ -31,10 +32,11 @@ async function redeem(ctx, codeRef, person) {
     if (account.exists) throw conflict('You already belong to an organization');
     if (!isOpen(record, ctx.now)) throw badCode();
     const { code, role, tagIds, uses } = record.data();
-    transaction.update(codeRef, { uses: uses + 1 });
+    stageIfUnchanged(batch, record, { uses: uses + 1 });
     // A lost phone stays shut out when its owner comes back.
     const revokedSignIns = former.get('revokedSignIns');
-    stageMember({ ...ctx, org }, transaction, { ...person, role, tagIds, joinedWith: code, revokedSignIns });
+    stageMember({ ...ctx, org }, batch, { ...person, role, tagIds, joinedWith: code, revokedSignIns });
+    return { staged: true };
   });
   ctx.log.info('A member joined', { orgId: org.id });
   return { orgId: org.id };

@@ -2,6 +2,8 @@ import { FORMAT_VERSION } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stageCatalogChange } from '../db/catalogVersion.js';
 import { orgRefs } from '../db/refs.js';
+import { placeAssets } from '../jobs/sites.js';
+import { stageJob } from './jobs.js';
 
 /** Stages a new organization and gives its refs. */
 export function stageOrganization({ db, now }, writer, { name, timeZone }) {
@@ -19,9 +21,13 @@ export function stageOrganization({ db, now }, writer, { name, timeZone }) {
 
 export async function saveOrganization(ctx, { name, timeZone }) {
   const { db, org } = ctx;
-  await db.runTransaction(async (transaction) => {
+  const finishPlacing = await db.runTransaction(async (transaction) => {
     const stored = await transaction.get(org.doc);
     transaction.update(org.doc, { name, timeZone });
-    if (stored.get('timeZone') !== timeZone) stageCatalogChange(transaction, org);
+    if (stored.get('timeZone') === timeZone) return null;
+    // Alert hours move with the zone, and so do the follow-ups that wait for them.
+    stageCatalogChange(transaction, org);
+    return stageJob(ctx, transaction, placeAssets, {});
   });
+  await finishPlacing?.();
 }

@@ -3,7 +3,7 @@ import { provePassword } from './account';
 import { callFunction } from './client';
 
 export const saveOrganization = (firebase, organization) =>
-  callFunction(firebase, 'saveOrganization', organization);
+  callFunction(firebase, 'saveOrganization', organization, { timeoutMs: MINUTE_MS });
 
 export async function deleteOrganization(firebase, { name, password }) {
   await provePassword(firebase, password);

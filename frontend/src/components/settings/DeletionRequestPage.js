@@ -76,7 +76,7 @@ export default function DeletionRequestPage({ isLastAdmin = false, sources = [] 
             icon="create"
             tone="bad"
             label="Your name on records"
-            detail="Alerts that you acknowledged and assets that you added."
+            detail="It comes off the alerts that you acknowledged and the assets that you added."
           />
         </Section>
         <Section title="What stays">

@@ -24,13 +24,13 @@ function Impact({ impact }) {
       {impact.losses.length === 0 ? (
         <Banner tone="good" title="Nobody loses sight of any asset" />
       ) : (
-        <Section title="Will lose sight and alerts">
+        <Section title="Who loses sight of what">
           {impact.losses.map(({ name, assetCount }, index) => (
             <Row
               key={index}
               leading={<Monogram name={name} />}
               label={name}
-              value={countOf(assetCount, 'asset')}
+              detail={`${countOf(assetCount, 'asset')}, with alerts and history`}
             />
           ))}
         </Section>

@@ -1,13 +1,11 @@
-import { seesEverything } from '@picket/core';
+import { ROLE_NAMES, seesEverything } from '@picket/core';
 import { StyleSheet, View } from 'react-native';
-import { ROLE_LOOKS } from '../../constants/roles';
 import { space } from '../../theme';
 import TagChips from '../tags/TagChips';
 import { Panel, Pill, Stack, Words } from '../ui';
 import Monogram from './Monogram';
 
 export default function MemberCard({ member, isYou, isLeaving, onPress }) {
-  const { label, icon } = ROLE_LOOKS[member.role];
   const seesNothing = !seesEverything(member) && member.tagIds.length === 0;
   return (
     <Panel onPress={onPress} style={styles.card}>
@@ -17,7 +15,7 @@ export default function MemberCard({ member, isYou, isLeaving, onPress }) {
           <Words variant="strong" numberOfLines={2} style={styles.fill}>
             {isYou ? `${member.name} (you)` : member.name}
           </Words>
-          <Pill label={label} icon={seesEverything(member) ? icon : undefined} />
+          <Pill label={ROLE_NAMES[member.role]} tone={seesEverything(member) ? 'brand' : 'quiet'} />
         </Stack>
         <Words variant="small" tone="muted" numberOfLines={1}>
           {member.email}

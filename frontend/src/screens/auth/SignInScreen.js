@@ -28,7 +28,12 @@ export default function SignInScreen({ navigation }) {
       <FormField form={form} {...PASSWORD_FIELD} {...thenSubmit(form)} />
       <Stack gap="sm">
         <SaveBar form={form} label="Sign in" />
-        <ActionButton kind="tinted" icon="key-outline" label="Join with code" onPress={() => open('Join')} />
+        <ActionButton
+          kind="outlined"
+          icon="key-outline"
+          label="Join with code"
+          onPress={() => open('Join')}
+        />
         <ActionButton kind="plain" label="Forgot password" onPress={() => open('ForgotPassword')} />
       </Stack>
     </WelcomePage>

@@ -1,10 +1,9 @@
-import { countOf, organizationDeletionSchema, passwordCheckSchema } from '@picket/core';
+import { organizationDeletionSchema, passwordCheckSchema } from '@picket/core';
 import { use } from 'react';
 import { deleteOrganization } from '../../api/organization';
 import { PASSWORD_FIELD, thenFocus } from '../../components/auth/fieldKinds';
 import { Banner, FormField, Page, SaveBar, Stack } from '../../components/ui';
 import { useAnnounce } from '../../context/FeedbackContext';
-import { useAssets, useSites } from '../../context/OrgDataContext';
 import { SessionContext, useOrganization } from '../../context/SessionContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
@@ -20,8 +19,6 @@ function untilMembershipEnds(session, work) {
 
 export default function DeleteOrganizationScreen({ navigation }) {
   const { name } = useOrganization();
-  const assets = countOf(useAssets().items.length, 'asset');
-  const sites = countOf(useSites().items.length, 'site');
   const session = use(SessionContext);
   const announce = useAnnounce();
   const form = useSaveForm({
@@ -46,14 +43,14 @@ export default function DeleteOrganizationScreen({ navigation }) {
         tone="bad"
         icon="warning"
         title="This cannot be undone"
-        message={`It deletes ${assets}, ${sites}, all sightings and alerts, and every member's account, yours included. Export what you want to keep first.`}
+        message="It deletes every asset, site, sighting and alert, and every member's account, yours included. Export what you want to keep first."
       />
       <Stack gap="lg">
         <FormField
           form={form}
           name="name"
           label="Type the organization's name"
-          hint={name}
+          hint={`It is “${name}”.`}
           autoCorrect={false}
           autoComplete="off"
           {...thenFocus(form, 'password')}

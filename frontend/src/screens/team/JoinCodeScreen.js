@@ -43,7 +43,7 @@ export default function JoinCodeScreen({ navigation, route }) {
   const facts = [
     { label: 'Role', value: ROLE_NAMES[role] },
     { label: 'Used', value: `${formatNumber(uses)} of ${formatNumber(maxUses)}` },
-    { label: 'Expiry', value: dayName(expiresAt, now) },
+    { label: expiresAt > now ? 'Expires' : 'Expired', value: dayName(expiresAt, now) },
   ];
   const joined = joiners.length > 0 && (
     <Section title="Joined with this code">

@@ -52,7 +52,9 @@ function MemberForm({ member, onDone }) {
 export default function MemberEditScreen({ navigation, route }) {
   const members = useMembers();
   const member = members.items.find(({ userId }) => userId === route.params.userId);
-  if (member) return <MemberForm member={member} onDone={navigation.goBack} />;
+  // A removal can be answered after the user has gone back by themselves.
+  const leave = () => navigation.isFocused() && navigation.goBack();
+  if (member) return <MemberForm member={member} onDone={leave} />;
   return (
     <Page title="Member" onBack={navigation.goBack}>
       <WhenLoaded what="this member" sources={[members]}>
