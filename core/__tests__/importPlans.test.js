@@ -52,6 +52,16 @@ describe('a plan', () => {
     expect(reasonsOf(plan)).toEqual(['5: Row 4 has the same name and serial number.']);
   });
 
+  test('gives a row’s beacon to a namesake that has none, and never replaces one by name alone', () => {
+    const organization = organizationOf([{ name: 'Pallet' }, { name: 'Pallet', ...beacon(1) }]);
+    const plan = planOf(`${BEACON_HEADER}\nPallet\nPallet,,${UUID},1,2\nPallet,,${UUID},1,3`, organization);
+    expect(plan).toMatchObject({
+      unchanged: [{ row: 2 }],
+      changed: [{ row: 3, id: 'asset-0' }],
+      added: [{ row: 4 }],
+    });
+  });
+
   test('counts matches by name alone, and can add them as new assets', () => {
     const text = 'Name,Serial\nClamp,\nDrill,D-1';
     const organization = afterWrites(organizationOf(), planOf(text).writes);

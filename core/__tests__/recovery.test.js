@@ -127,9 +127,10 @@ describe('a roll call', () => {
     expect(hear(finished, [saw])).toBe(finished);
   });
 
-  test('does not call missing what already is, or what another phone has heard meanwhile', () => {
+  test('does not call missing what already is, or what another phone has heard on a site meanwhile', () => {
     const notHeard = [drill, { ...saw, missingSince: NOW }, { ...level, lastSeenAt: NOW + 1 }];
-    expect(unaccountedFor(notHeard, started)).toEqual([drill]);
+    const carriedOff = { ...pump, currentSiteId: null, lastSeenAt: NOW + 1 };
+    expect(unaccountedFor([...notHeard, carriedOff], started)).toEqual([drill, carriedOff]);
   });
 
   test.each([

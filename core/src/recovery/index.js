@@ -6,6 +6,5 @@ export {
   tallyRollCall,
   tickOff,
   unaccountedFor,
-  wasHeardByOthers,
 } from './rollCall.js';
 export { followTrend, pulseIntervalMs, SIGNAL_LOST_AFTER_MS, warmthOf } from './warmth.js';

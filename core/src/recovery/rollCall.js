@@ -41,8 +41,9 @@ export function tallyRollCall({ expectedIds, heardAt }, assets) {
   };
 }
 
-/** Marking such an asset missing would tell everyone that it is found a moment later. */
-export const wasHeardByOthers = ({ lastSeenAt }, { startedAt }) => lastSeenAt > startedAt;
+/** Heard on a site during the walk. Marking it missing would tell everyone a moment later that it is found. */
+const wasHeardByOthers = ({ currentSiteId, lastSeenAt }, { startedAt }) =>
+  currentSiteId != null && lastSeenAt > startedAt;
 
 /** Those of the assets not heard that are worth marking missing. */
 export const unaccountedFor = (notHeard, rollCall) =>

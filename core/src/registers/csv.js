@@ -22,7 +22,7 @@ const cleanCell = (cell) => cell && cell.trim().replace(TEXT_MARK, '');
 
 /** Papa Parse takes a quote as one only at the very start of a cell, and people type a space before it. */
 function closeUpQuotes(text, delimiter) {
-  return text.replace(new RegExp(`(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'g'), '$1$2');
+  return text.replace(new RegExp(`(^|[\n${delimiter}]) *("[^"]*(?:""[^"]*){0,9999}")`, 'g'), '$1$2');
 }
 
 /**

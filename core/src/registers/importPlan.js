@@ -13,7 +13,7 @@ export const beaconTakenReason = (holder) => `Its beacon is already linked to 鈥
 
 const keyOfTags = (names) => unique(names.map(tagNameKey)).sort().join('\n');
 const describeBeacon = ({ beaconUuid, beaconMajor, beaconMinor }) =>
-  beaconUuid ? `${beaconUuid} 路 ${beaconMajor} 路 ${beaconMinor}` : '';
+  beaconUuid ? `Major ${beaconMajor} 路 Minor ${beaconMinor} 路 ${beaconUuid}` : '';
 
 const textAspect = (field, same = (given, stored) => given === stored) => ({
   label: REGISTER_FIELDS[field].label,

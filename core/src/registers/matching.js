@@ -23,8 +23,7 @@ function marksOf(id, values) {
   };
 }
 
-const agree = (a, b) => !a || !b || a === b;
-const mayBeSame = (row, asset) => agree(row.serial, asset.serial) && agree(row.beacon, asset.beacon);
+const serialsAgree = (row, asset) => !row.serial || !asset.serial || row.serial === asset.serial;
 
 /** The ways in which a row can be an asset, from the surest. Each gives a key, or none where it does not apply. */
 function sureWays(rows, assets) {
@@ -34,29 +33,35 @@ function sureWays(rows, assets) {
   return [
     { keyOf: ({ id, name }) => id && `${id}\n${name}` },
     { keyOf: ({ id }) => id },
-    { keyOf: ({ name, beacon }) => beacon && `${name}\n${beacon}`, accepts: mayBeSame },
+    { keyOf: ({ name, beacon }) => beacon && `${name}\n${beacon}`, accepts: serialsAgree },
     { keyOf: ({ name, serial }) => serial && `${name}\n${serial}` },
     { keyOf: ({ serial }) => identifies(serial) && serial },
   ];
 }
 
+// Serial numbers and beacons that are equal have matched already, so here each may be on one side only.
+// That is said in the keys: comparing pairs would take a minute for ten thousand pallets of one name.
 const WAYS_BY_NAME = [
   ({ name, serial, tags, notes }) => !serial && `${name}\n${tags}\n${notes}`,
   ({ name, serial }) => !serial && name,
-  // A serial number on one side only. The key keeps apart the thousands of pairs that both have one.
   ({ name, serial }, isRow) => `${name}\n${Boolean(serial) === isRow}`,
-].map((keyOf) => ({ keyOf, accepts: mayBeSame, byNameAlone: true }));
+]
+  .flatMap((keyOf) => [
+    (marks, isRow) => (isRow ? marks.beacon : !marks.beacon) && keyOf(marks, isRow),
+    (marks, isRow) => !(isRow && marks.beacon) && keyOf(marks, isRow),
+  ])
+  .map((keyOf) => ({ keyOf, byNameAlone: true }));
 
 function pairUp(rows, unpaired, { keyOf, accepts = () => true, byNameAlone = false }) {
-  const candidatesByKey = groupBy(unpaired.values(), (marks) => keyOf(marks, false));
-  for (const row of rows) {
-    const key = !row.match && keyOf(row, true);
-    const candidates = (key && candidatesByKey.get(key)) || [];
-    const at = candidates.findIndex((candidate) => accepts(row, candidate));
-    if (at < 0) continue;
-    const [{ id, asset }] = candidates.splice(at, 1);
-    row.match = { asset, byNameAlone };
-    unpaired.delete(id);
+  const rowsByKey = groupBy(rows, (row) => (!row.match && keyOf(row, true)) || null);
+  rowsByKey.delete(null);
+  if (rowsByKey.size === 0) return;
+  for (const queue of rowsByKey.values()) queue.reverse();
+  for (const marks of [...unpaired.values()]) {
+    const queue = rowsByKey.get(keyOf(marks, false));
+    if (!queue?.length || !accepts(queue.at(-1), marks)) continue;
+    queue.pop().match = { asset: marks.asset, byNameAlone };
+    unpaired.delete(marks.id);
   }
 }
 

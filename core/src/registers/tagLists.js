@@ -1,5 +1,5 @@
 const NEEDS_QUOTES = /[,;|"]/;
-const LIST_ITEM = /\s*"((?:[^"]|"")*)"\s*(?=[,;|\n]|$)|[^,;|\n]+/g;
+const LIST_ITEM = / *"((?:[^"]|""){1,200})" *(?=[,;|\n]|$)|[^,;|\n]+/g;
 
 /** Several tags in one cell. A name that holds a separator is quoted, so that it reads back as one tag. */
 export function writeTagList(names) {

@@ -1,26 +1,29 @@
-import { wasHeardByOthers } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROLL_CALL_LOOKS } from '../../constants/rollCall';
-import { useNow } from '../../hooks/useNow';
+import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { space } from '../../theme';
-import { clockTime, elapsedSince } from '../../utils/times';
+import { clockTime } from '../../utils/times';
 import { Icon, Panel, Pill, Words } from '../ui';
 
-function newsOf({ asset, heardAt, startedAt }, now) {
-  if (heardAt) return `Heard at ${clockTime(heardAt)}`;
-  if (asset.lastSeenAt == null) return 'Never seen';
-  const seen = elapsedSince(asset.lastSeenAt, now);
-  return wasHeardByOthers(asset, { startedAt }) ? `Another phone heard it ${seen}` : `Last seen ${seen}`;
+function News({ asset, heardAt, startedAt }) {
+  const { place, seen } = useWhereabouts(asset);
+  const lines = heardAt
+    ? [`Heard at ${clockTime(heardAt)}`]
+    : [seen && `Last seen ${seen}`, asset.lastSeenAt > startedAt && `Another phone: ${place}`];
+  return [asset.serial, ...lines].filter(Boolean).map((line) => (
+    <Words key={line} variant="small" tone="muted">
+      {line}
+    </Words>
+  ));
 }
 
 /** An asset that was not heard leads to Find it, and any other to its page. */
 function RollCallRow({ result, ...facts }) {
   const navigation = useNavigation();
-  const { id: assetId, name, serial, missingSince } = facts.asset;
+  const { id: assetId, name, missingSince } = facts.asset;
   const { icon, tone } = ROLL_CALL_LOOKS[result];
-  const news = useNow((now) => newsOf(facts, now));
   const isSought = result === 'notHeard';
 
   return (
@@ -33,9 +36,7 @@ function RollCallRow({ result, ...facts }) {
         <Words variant="strong" numberOfLines={2}>
           {name}
         </Words>
-        <Words variant="small" tone="muted">
-          {serial ? `${serial} · ${news}` : news}
-        </Words>
+        <News {...facts} />
       </View>
       {missingSince ? (
         <Pill label="Missing" icon="flag" tone="bad" />
@@ -49,6 +50,6 @@ function RollCallRow({ result, ...facts }) {
 export default memo(RollCallRow);
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.md },
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.sm, padding: space.md },
   text: { flex: 1 },
 });

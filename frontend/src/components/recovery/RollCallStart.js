@@ -34,6 +34,7 @@ export default function RollCallStart({ site, earlier, onOpen }) {
   const navigation = useNavigation();
   const assets = useAssets();
   const scope = seesEverything(useMember()) ? '' : ' It covers the assets with your tags.';
+  const expected = expectedAt(site, assets.items).length;
   const start = () => onOpen(startRollCall(site, assets.items, Date.now()));
 
   return (
@@ -50,7 +51,7 @@ export default function RollCallStart({ site, earlier, onOpen }) {
         <IconDisc icon="checkmark-done" size={80} />
         <Stack gap="xs" style={styles.text}>
           <Words role="heading" aria-level={2} variant="title" center>
-            {`${countOf(expectedAt(site, assets.items).length, 'asset')} should be here`}
+            {expected > 0 ? `${countOf(expected, 'asset')} should be here` : 'Nothing is known to be here'}
           </Words>
           <Words tone="muted" center>
             {`Walk the site with this screen open, and step into containers and vans. Each asset ticks off as its beacon is heard.${scope}`}

@@ -2,6 +2,7 @@ import { countOf, expectedAt } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useHasRole } from '../../context/SessionContext';
+import OutlineTile from '../sites/OutlineTile';
 import { BlankSlate, CardList, Icon, Panel, Row, Words } from '../ui';
 
 export default function SiteChooser({ sites, assets, onChoose }) {
@@ -21,7 +22,7 @@ export default function SiteChooser({ sites, assets, onChoose }) {
   const renderSite = ({ item: site }) => (
     <Panel onPress={() => onChoose(site.id)} style={styles.card}>
       <Row
-        icon="business"
+        leading={<OutlineTile boundary={site} size={48} />}
         label={site.name}
         detail={`${countOf(expectedAt(site, assets).length, 'asset')} expected`}
         trailing={<Icon name="chevron-forward" size={18} tone="muted" />}

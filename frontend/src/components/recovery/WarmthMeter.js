@@ -8,7 +8,7 @@ const RANGES = {
   far: { tone: 'brand', title: 'Far away', hint: 'Walk ten steps one way, and turn if it gets colder.' },
   near: { tone: 'brand', title: 'In this area', hint: 'Walk slowly, and keep on while it gets warmer.' },
   close: {
-    tone: 'warn',
+    tone: 'good',
     title: 'A few steps away',
     hint: 'Turn on the spot. It is strongest when you face it.',
   },
@@ -24,7 +24,7 @@ const SILENCES = {
     icon: 'bluetooth',
     tone: 'quiet',
     title: 'Not listening',
-    hint: 'Mend the problem above to go on.',
+    hint: 'The search starts by itself once the phone can listen.',
   },
   searching: {
     icon: 'radio',

@@ -7,7 +7,7 @@ const LOOKS = {
     icon: 'bluetooth',
     tone: 'quiet',
     title: 'Not listening',
-    hint: 'Mend the problem above to go on.',
+    hint: 'It starts again by itself.',
   }),
   silent: () => ({ title: 'Hold its beacon to the phone', hint: 'Pull the battery tab of a new one first.' }),
   'too-far': () => ({

@@ -1,8 +1,8 @@
 import { assetRowsOf, columnsProblem, countOf, readEntries, REGISTER_FIELDS } from '@picket/core';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useAssets, useTags } from '../../context/OrgDataContext';
 import { useStepBack } from '../../hooks/useStepBack';
-import { ActionButton, Banner, OptionSheet, Page, Section, SwitchRow, Words } from '../ui';
+import { ActionButton, Banner, OptionSheet, Page, Section, SwitchRow } from '../ui';
 import ColumnRow from './ColumnRow';
 
 const FIELD_HINTS = {
@@ -29,7 +29,18 @@ export default function ColumnsStep({ picker, onPreview }) {
   const assets = useAssets();
   const tags = useTags();
   const [asked, setAsked] = useState({ column: null, open: false });
+  const [planning, setPlanning] = useState(false);
   useStepBack(picker.close);
+
+  // A long register holds the thread for seconds on a phone, so the button shows that it is busy first.
+  const preview = useEffectEvent(() =>
+    onPreview({ entries: readEntries(register, columns), assets, tags, trustNames: true }),
+  );
+  useEffect(() => {
+    if (!planning) return undefined;
+    const frame = requestAnimationFrame(() => preview());
+    return () => cancelAnimationFrame(frame);
+  }, [planning]);
 
   // A plan is only as good as the list that it is compared with.
   const offline = assets.offline || tags.offline;
@@ -40,8 +51,8 @@ export default function ColumnsStep({ picker, onPreview }) {
       <ActionButton
         label="Preview"
         disabled={Boolean(problem)}
-        busy={assets.syncing || tags.syncing}
-        onPress={() => onPreview({ entries: readEntries(register, columns), assets, tags, trustNames: true })}
+        busy={planning || assets.syncing || tags.syncing}
+        onPress={() => setPlanning(true)}
       />
     </>
   );
@@ -54,8 +65,7 @@ export default function ColumnsStep({ picker, onPreview }) {
       onBack={picker.close}
       footer={footer}
     >
-      <Words tone="muted">Tap a column to change what it becomes.</Words>
-      <Section>
+      <Section title="What each column becomes">
         {columns.map((column) => (
           <ColumnRow key={column.index} column={column} onPress={() => setAsked({ column, open: true })} />
         ))}

@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
 import { Panel, Stack, Words } from '../ui';
 
-function describeNew({ serial, tags, beaconUuid, beaconMajor, beaconMinor }) {
-  const beacon = beaconUuid ? `Beacon ${beaconMajor} / ${beaconMinor}` : 'No beacon yet';
+function describeNew({ serial, tags, beaconUuid }) {
+  const beacon = beaconUuid ? 'With beacon' : 'No beacon yet';
   return [serial, tags?.join(', '), beacon].filter(Boolean).join(' · ');
 }
 

@@ -29,7 +29,7 @@ export default function ProgressStep({ file, total, run: { sent, failure, send }
           <Words variant="small" tone="muted">{`of ${countOf(total, 'asset')}`}</Words>
         </Dial>
         <Words tone="muted" center>
-          {failure ? 'Nothing is lost. A retry carries on from here.' : 'Keep Picket open until it is done.'}
+          {failure ? 'A retry carries on from here.' : 'Keep Picket open until it is done.'}
         </Words>
       </Stack>
     </Page>

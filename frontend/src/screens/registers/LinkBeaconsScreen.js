@@ -1,7 +1,7 @@
 import { countOf } from '@picket/core';
 import LastLink from '../../components/registers/LastLink';
 import LinkStep from '../../components/registers/LinkStep';
-import { BlankSlate, Page, WhenLoaded } from '../../components/ui';
+import { ActionButton, BlankSlate, Page, WhenLoaded } from '../../components/ui';
 import { useAssets } from '../../context/OrgDataContext';
 import { useBeaconLinking } from '../../hooks/useBeaconLinking';
 
@@ -11,8 +11,14 @@ export default function LinkBeaconsScreen({ navigation, route }) {
   if (linking.asset) return <LinkStep linking={linking} onBack={navigation.goBack} />;
 
   const made = linking.links.length;
+  const footer = (
+    <>
+      <LastLink linking={linking} />
+      <ActionButton label="Done" onPress={navigation.goBack} />
+    </>
+  );
   return (
-    <Page title="Link beacons" onBack={navigation.goBack} footer={made > 0 && <LastLink linking={linking} />}>
+    <Page title="Link beacons" onBack={navigation.goBack} footer={linking.total > 0 && footer}>
       <WhenLoaded what="assets" sources={[assets]}>
         {linking.total === 0 ? (
           <BlankSlate
@@ -29,7 +35,6 @@ export default function LinkBeaconsScreen({ navigation, route }) {
             message={
               made > 0 ? `You linked ${countOf(made, 'beacon')}.` : 'Assets added without one will wait here.'
             }
-            action={{ label: 'Done', onPress: navigation.goBack }}
           />
         )}
       </WhenLoaded>
