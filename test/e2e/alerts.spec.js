@@ -1,7 +1,7 @@
 import { button, expect, openAs, openTab, shown, test } from '../support/browser.js';
 import { HOUR_MS, MINUTE_MS } from '@picket/core';
 import { ORIGIN } from '../../dev/world/origin.js';
-import { raiseAlerts, vanLoad } from '../support/alerts.js';
+import { raiseAlerts, remindOf, vanLoad } from '../support/alerts.js';
 import { phoneIn } from '../support/phone.js';
 
 const card = (page, name) => page.getByRole('button', { name: new RegExp(`^${name} (Left|Returned|Moved)`) });
@@ -112,4 +112,25 @@ test('a push opens its alert from the foreground, the background and a cold star
   await expect(heading(page, 'Saw returned to North Yard')).toBeVisible();
   await button(page, 'Back').click();
   await expect(cards(page)).toHaveCount(3);
+});
+
+test('a reminder opens its earlier alerts together, and clearing the list spares a newer alert', async ({
+  page,
+  company,
+}) => {
+  const earlier = [await raiseAlerts(company), await raiseAlerts(company, [{ assetName: 'Saw' }])];
+  const alertIds = earlier.flatMap(({ ids }) => ids);
+  await remindOf(company, alertIds);
+  const groupId = (await company.org.alerts.doc(alertIds[0]).get()).get('reminderGroupId');
+  await openAs(page, company.admin);
+  await phoneIn(page).openLink(`picket://alert-groups/${groupId}`);
+  await expect(shown(page, 'Reminder: still out')).toHaveCount(2);
+
+  await button(page, 'Back').click();
+  await page.getByRole('checkbox', { name: 'Unacknowledged' }).click();
+  await button(page, 'Acknowledge these 2 alerts').click();
+  await raiseAlerts(company, [{ assetName: 'Generator' }]);
+  await expect(page.getByText('Generator')).toBeAttached();
+  await button(page, 'Acknowledge').click();
+  await expect(cards(page)).toHaveText([/Generator/]);
 });

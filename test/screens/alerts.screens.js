@@ -84,6 +84,8 @@ test('the Alerts tab and its pages', async ({ page, company }) => {
   await captureWith(/ left Harbour/, 'alert-deleted');
   await button(page, 'Back').click();
 
+  await page.getByRole('checkbox', { name: 'Unacknowledged' }).click();
+  await captureWith(/^Acknowledge these/, 'alerts-unacknowledged');
   await button(page, 'Site: All sites').click();
   await page.getByRole('radio', { name: 'North Yard' }).click();
   await button(page, 'Type: All types').click();

@@ -3,6 +3,7 @@ import { useCallback } from 'react';
 import { useHasRole, useMember } from '../../context/SessionContext';
 import { useAlertFeed } from '../../hooks/useAlertFeed';
 import { ActionButton, BlankSlate, LoadFailure, LoadingCards, Words } from '../ui';
+import AcknowledgeListed from './AcknowledgeListed';
 import AlertList from './AlertList';
 
 function NoAlerts({ filters: { unacknowledged, type, siteId }, onClear }) {
@@ -72,6 +73,9 @@ export default function AlertFeed({ filters, onClearFilters }) {
         folds={feed.folds}
         onOpen={open}
         onEndReached={feed.loadMore}
+        ListHeaderComponent={
+          filters.unacknowledged && feed.folds.length > 1 ? <AcknowledgeListed folds={feed.folds} /> : null
+        }
         ListFooterComponent={<FeedEnd feed={feed} />}
       />
     );
