@@ -1,6 +1,7 @@
+import { beaconOf } from '../support/beacons.js';
 import { button, expect, openAs, shown, signIn, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { beaconOf, deviceCard, openSetting } from '../support/scanning.js';
+import { deviceCard, openSetting } from '../support/scanning.js';
 import { createYards, east, inWords } from '../support/tracking.js';
 
 /** A second admin, signed in, whose phone has reported a drill on site. */

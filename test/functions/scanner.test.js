@@ -1,5 +1,6 @@
-import { beaconFromKey, beaconKeyOf, SCAN_WINDOW_MS } from '@picket/core';
+import { SCAN_WINDOW_MS } from '@picket/core';
 import { liveBackend } from '../support/backends.js';
+import { beaconOf } from '../support/beacons.js';
 import { startHeadlessPhone } from '../support/headlessPhone.js';
 import { createYards, east, inWords } from '../support/tracking.js';
 
@@ -21,7 +22,7 @@ test.concurrent(
     const { app, drill, alerts } = await setUp();
     await drill.see(0, Date.now());
 
-    const beacons = [beaconFromKey(beaconKeyOf(await drill.read()))];
+    const beacons = [beaconOf(drill)];
     const offline = await app.restart({ signedIn: false, airplane: true, position: east(900), beacons });
     await offline.phone.wake();
     expect(offline.scanner.store.getState().queued).toBeGreaterThan(0);

@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@picket/core';
 import { everyPermission } from '../../dev/standIns/phone.js';
+import { beaconOf } from '../support/beacons.js';
 import { button, expect, openApp, openAs, shown, signIn, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { beaconOf, deviceCard, openSetting } from '../support/scanning.js';
+import { deviceCard, openSetting } from '../support/scanning.js';
 import { capture } from '../support/screens.js';
 import { createYards, east } from '../support/tracking.js';
 
@@ -59,6 +60,15 @@ test('phone health', async ({ page, backend }) => {
   await page.getByRole('button', { name: 'Pause until tomorrow' }).click();
   await expect(button(page, 'Resume now')).toBeVisible();
   await capture(page, 'phone-health-paused');
+});
+
+test('devices while loading', async ({ page, company }) => {
+  await openAs(page, company.admin);
+  await expect(shown(page, 'No assets yet')).toBeVisible();
+  await page.route('**/Listen/channel*', () => {});
+  await openSetting(page, 'Devices');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture(page, 'devices-loading');
 });
 
 test('devices', async ({ page, company, backend }) => {

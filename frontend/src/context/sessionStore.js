@@ -105,8 +105,7 @@ export function createSessionStore(firebase, { storage }, scanner) {
 
       async signOut() {
         stopMembership();
-        await scanner.signOut();
-        await endSession(firebase);
+        await scanner.signOut().finally(() => endSession(firebase));
       },
     };
   });

@@ -51,11 +51,13 @@ export function createScanner({ firebase, adapters }) {
 
   async function obeyRevocation() {
     const enrolment = roster.current;
-    await endDuty();
-    await roster.forget(enrolment);
-    await setRevoked(true);
-    await forgetSession(adapters.storage, enrolment?.identity.userId);
-    await endSession(firebase);
+    try {
+      await endDuty();
+      await roster.forget(enrolment);
+      await forgetSession(adapters.storage, enrolment?.identity.userId);
+    } finally {
+      await Promise.all([setRevoked(true), endSession(firebase)]);
+    }
   }
 
   function errands() {
