@@ -10,10 +10,10 @@ const LEFT = {
   visible: true,
 };
 
-function progress({ verdict = null, expected = 'left', phone, ...state }) {
+function progress({ verdict = null, expected = 'left', leftUnheard, phone, ...state }) {
   const world = { sites: [{ id: 'yard', emailEnabled: true }] };
   return progressOf(
-    { trip: { expected, verdict }, world, mails: [], pushes: [], ...state },
+    { trip: { expected, leftUnheard, verdict }, world, mails: [], pushes: [], ...state },
     createPhone(phone).getState(),
   );
 }
@@ -30,13 +30,16 @@ test('only the notices of this trip’s alert count, with their delay', () => {
   });
   expect(steps.map(({ done }) => done)).toEqual([true, true, true, false]);
   expect(steps[2].note).toBe('+0.5 s');
-  expect(sentence).toBe('Left Yard. Sending the notices…');
+  expect(sentence).toBe('Left Yard. No mail has reached this mailbox yet.');
 });
 
 test.each([
   [{ phone: { bluetooth: false } }, /Bluetooth is off/],
   [{ phone: { permissions: { location: 'denied' } } }, /no precise location/],
   [{ phone: { foreground: false, permissions: { backgroundLocation: 'denied' } } }, /in the background/],
+  [{ phone: { pace: null } }, /not scanning/],
+  [{ phone: { pace: 'moving', airplane: true } }, /until airplane mode is off/],
+  [{ phone: { pace: 'moving' }, leftUnheard: true }, /never left/],
   [{ expected: null }, /crossed no boundary/],
   [{ verdict: { ...LEFT, heldBack: 'cooldown' } }, /cooldown held the alert back/],
   [{ verdict: { ...LEFT, visible: false } }, /lacks its tag/],

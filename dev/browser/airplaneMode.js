@@ -2,6 +2,8 @@ import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { originOf } from './addresses.js';
 
 const FETCHED_SERVERS = ['auth', 'functions'].map(originOf);
+const FIRESTORE_REQUESTS = `${originOf('firestore')}/v1/`;
+const NOWHERE = `blob:${window.location.origin}/airplane-mode`;
 
 /** While the phone is in airplane mode nothing reaches Firebase, and an answer that was on its way is lost. */
 export function obeyAirplaneMode(phone, { db }) {
@@ -18,6 +20,13 @@ export function obeyAirplaneMode(phone, { db }) {
     const response = await browserFetch(resource, options);
     requireNetwork();
     return response;
+  };
+
+  // Firestore's transactions go by XMLHttpRequest, and take no notice of disableNetwork.
+  const { open } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.open = function openUnlessCut(method, url, ...rest) {
+    const fails = isCut() && String(url).startsWith(FIRESTORE_REQUESTS);
+    open.call(this, method, fails ? NOWHERE : url, ...rest);
   };
 
   if (isCut()) disableNetwork(db);

@@ -56,5 +56,5 @@ export const SPARE_BEACONS = [1, 2, 3].map((minor, nth) => ({
   uuid: BEACON_UUID,
   major: 100,
   minor,
-  position: positionAround([PHONE_START_SPOT[0] - 18, PHONE_START_SPOT[1] - 16], nth),
+  position: positionAround([PHONE_START_SPOT[0] - 24, PHONE_START_SPOT[1] - 2], nth),
 }));

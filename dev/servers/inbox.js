@@ -1,3 +1,4 @@
+import { unique } from '@picket/core';
 import cors from 'cors';
 import express from 'express';
 import { listen } from './listen.js';
@@ -17,6 +18,7 @@ export function startInbox({ port, mails, pushes, scheduler, worlds, addDemo }) 
   const app = express()
     .use(cors({ origin: LOCAL_PAGE }), express.json())
     .get('/started-at', (_request, response) => response.json(startedAt))
+    .get('/addresses', (_request, response) => response.json(unique(mails.map(({ to }) => to))))
     .get('/mails', ({ query }, response) => response.json(select(mails, 'to', query)))
     .get('/pushes', ({ query }, response) => response.json(select(pushes, 'token', query)))
     .use('/world', worldRoutes(worlds))

@@ -19,7 +19,7 @@ async function verdictOn(org, { assetId, userId, since }) {
   return {
     ...verdict,
     noticeIds: [alertId, alert.get('groupId')],
-    visible: canSee(member.data(), alert.data()),
+    visible: member.exists && canSee(member.data(), alert.data()),
   };
 }
 

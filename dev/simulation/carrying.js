@@ -38,13 +38,15 @@ export function createCarrying({ getState, setState }, { phone, placeBeacon }) {
 
   function pickUp({ key, asset, position }, route = null) {
     const { world } = getState();
-    if (siteIdsAt(world, position).length > 0) homes.set(key, position);
+    const isOnSite = siteIdsAt(world, position).length > 0;
+    if (isOnSite) homes.set(key, position);
     const expected = route && crossingOf(world, position, route.at(-1));
     const trip = asset && {
       assetId: asset.id,
       from: position,
       route,
       expected,
+      leftUnheard: !isOnSite && asset.status === 'on_site',
       startedAt: Date.now(),
       verdict: null,
     };

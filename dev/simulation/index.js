@@ -22,14 +22,18 @@ function wakeOnTheMove(phone) {
   );
 }
 
-/** The world around the phone: a store of its sites and beacons and of the user's mail, with actions. */
+/** The world around the phone: a store of its sites and beacons and of the mail that was sent, with actions. */
 export function createSimulation(phone, firebase) {
   const store = createStore(() => ({
     user: null,
+    signInFailure: null,
     world: EMPTY_WORLD,
     chosenKey: null,
     carriedKey: null,
     trip: null,
+    /** Everyone who has had mail, and the one whose `mails` are shown. */
+    addresses: [],
+    address: null,
     mails: [],
     pushes: [],
     /** Why the inbox server cannot be reached; null while it can. */
@@ -52,11 +56,15 @@ export function createSimulation(phone, firebase) {
   const placeBeacon = (key, position) =>
     updateWorld(`/world/beacons/${key}`, { method: 'PUT', body: position });
 
-  async function fetchMails({ user, mails }) {
-    if (!user) return;
-    const news = await askInbox('/mails', { query: { to: user.email, since: mails.at(-1)?.at ?? 0 } });
-    if (news.length > 0 && getState().user === user) setState({ mails: [...mails, ...news] });
+  async function fetchMails({ address, addresses, mails }) {
+    const [known, news] = await Promise.all([
+      askInbox('/addresses'),
+      address ? askInbox('/mails', { query: { to: address, since: mails.at(-1)?.at ?? 0 } }) : [],
+    ]);
+    if (known.length !== addresses.length) setState({ addresses: known });
+    if (news.length > 0 && getState().mails === mails) setState({ mails: [...mails, ...news] });
   }
+  const openMailbox = (address) => setState({ address, mails: [] });
 
   async function fetchVerdict({ user, trip, carriedKey }) {
     if (!user || !trip || (!carriedKey && (trip.verdict?.type ?? null) === trip.expected)) return;
@@ -74,6 +82,12 @@ export function createSimulation(phone, firebase) {
       : updateWorld('/world');
     await Promise.all([world, fetchMails(state), fetchVerdict(state)]);
     if (state.failure) setState({ failure: null });
+  }
+
+  async function signIn(login) {
+    setState({ signInFailure: null });
+    await endSession(firebase);
+    await startSession(firebase, login).catch((signInFailure) => setState({ signInFailure }));
   }
 
   store.subscribe(({ world, carriedKey }, before) => {
@@ -96,7 +110,8 @@ export function createSimulation(phone, firebase) {
 
   watchUser(firebase, (account) => {
     userId = account?.id ?? userId;
-    setState({ user: account && { email: account.email, signedInAt: Date.now() }, mails: [], trip: null });
+    setState({ user: account, trip: null, ...(account && { signInFailure: null }) });
+    openMailbox(account?.email ?? null);
   });
   wakeOnTheMove(phone);
   poll(refresh, (failure) => setState({ failure }));
@@ -106,10 +121,8 @@ export function createSimulation(phone, firebase) {
     ...createCarrying(store, { phone, placeBeacon }),
     phone,
     placeBeacon,
-
-    async signIn(login) {
-      await endSession(firebase);
-      await startSession(firebase, login);
-    },
+    openMailbox,
+    signIn,
+    signInAsAdmin: () => signIn(getState().world.demo.logins[0]),
   };
 }

@@ -6,14 +6,17 @@ const HELD_BACK = {
   outside_hours: 'It is outside the site’s alert hours.',
 };
 
-/** Why the server has heard nothing, as far as the phone's switches tell. */
-function silenceOf({ bluetooth, airplane, foreground, permissions }) {
+/** Why the server has said nothing, as far as the trip and the phone's switches tell. */
+function silenceOf(trip, { bluetooth, airplane, foreground, permissions, pace }) {
   if (!bluetooth) return 'Bluetooth is off, so the phone hears no beacon.';
   if (permissions.bluetooth !== 'granted') return 'The app may not use Bluetooth, so it hears no beacon.';
   if (permissions.location !== 'granted') return 'The app has no precise location, so it does not scan.';
   if (!foreground && permissions.backgroundLocation !== 'granted')
     return 'The app may not scan in the background.';
+  if (!pace && permissions.backgroundLocation === 'granted')
+    return 'The app is not scanning. Its Settings say why.';
   if (airplane) return 'Sightings wait on the phone until airplane mode is off.';
+  if (trip.leftUnheard) return 'No phone reported it outside, so to Picket it never left.';
   return 'Waiting for the phone to finish its scan…';
 }
 
@@ -23,7 +26,8 @@ function outcomeOf(verdict, { push, mail, site, phone }) {
   if (!push && phone.permissions.notifications !== 'granted')
     return 'Notifications are off, so no push shows.';
   if (!mail && site?.emailEnabled === false) return 'Email is off for the site.';
-  return push && mail ? 'Tap the push, or open the mail.' : 'Sending the notices…';
+  if (push) return mail ? 'Tap the push, or open the mail.' : 'No mail has reached this mailbox yet.';
+  return 'Sending the notices…';
 }
 
 const delayAfter = (verdict, notice) => notice && `+${((notice.at - verdict.at) / SECOND_MS).toFixed(1)} s`;
@@ -43,7 +47,7 @@ export function progressOf({ trip, carriedKey, world, mails, pushes }, phone) {
     }
     if (!trip) return null;
     if (carriedKey) return 'On the way, with the phone beside it…';
-    return trip.expected ? silenceOf(phone) : 'It crossed no boundary, so nobody is told.';
+    return trip.expected ? silenceOf(trip, phone) : 'It crossed no boundary, so nobody is told.';
   }
 
   return {

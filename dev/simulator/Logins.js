@@ -1,21 +1,15 @@
 import { ROLE_NAMES } from '@picket/core';
-import { useState } from 'react';
 import { useSimulation, useSimulationState } from './SimulationContext.js';
 import styles from './logins.module.css';
 
 const initialsOf = (name) => name.replace(/(\S)\S*\s*/g, '$1');
 
 export default function Logins() {
-  const simulation = useSimulation();
+  const { signIn } = useSimulation();
   const logins = useSimulationState((state) => state.world.demo?.logins);
   const email = useSimulationState((state) => state.user?.email);
-  const [failure, setFailure] = useState(null);
+  const failure = useSimulationState((state) => state.signInFailure);
   if (!logins) return null;
-
-  function signIn(login) {
-    setFailure(null);
-    if (login.email !== email) simulation.signIn(login).catch(setFailure);
-  }
 
   return (
     <div className={styles.logins} role="group" aria-label="Sign in as">
@@ -29,7 +23,7 @@ export default function Logins() {
           key={login.role}
           aria-pressed={login.email === email}
           title={`${login.email}, password ${login.password}`}
-          onClick={() => signIn(login)}
+          onClick={() => login.email === email || signIn(login)}
         >
           <span className={styles.initials} aria-hidden>
             {initialsOf(login.name)}

@@ -8,10 +8,19 @@ import { useSimulation, useSimulationState } from './SimulationContext.js';
 import TripProgress from './TripProgress.js';
 import styles from './tripCard.module.css';
 
+const BUTTON_ROWS = [
+  { carryOut: 'Carry it out', bringBack: 'Bring it back' },
+  { signInAsAdmin: 'Start as the admin' },
+  { putBesidePhone: 'Put it beside the phone' },
+];
+
 /** The one action that makes sense now, if there is any, and a `hint` about it. */
 function nextMove({ user, world }, beacon) {
-  if (!user)
-    return { hint: `Sign in on the phone${world.demo ? ', or with a button at the top right' : ''}.` };
+  if (!user && !world.demo) return { hint: 'Sign in on the phone.' };
+  if (!user) {
+    const [{ email, password }] = world.demo.logins;
+    return { action: 'signInAsAdmin', hint: `Or sign in on the phone as ${email}, password ${password}` };
+  }
   if (!beacon) return { hint: 'Add an asset in the app. “Scan nearby” finds the spare beacons.' };
   if (!beacon.position) return { action: 'putBesidePhone', hint: 'No phone has heard this beacon yet.' };
   if (world.sites.length === 0) return { hint: 'Draw a site in the app, around the phone.' };
@@ -36,10 +45,7 @@ export default function TripCard() {
   const beacon = chosenBeacon(state);
   const next = nextMove(state, beacon);
   const busy = Boolean(state.carriedKey);
-  const buttons =
-    next.action === 'putBesidePhone'
-      ? { putBesidePhone: 'Put it beside the phone' }
-      : { carryOut: 'Carry it out', bringBack: 'Bring it back' };
+  const buttons = BUTTON_ROWS.find((row) => next.action in row) ?? BUTTON_ROWS[0];
 
   return (
     <Card title="Try an alert" aside={beacon && <StatusBadge status={beacon.asset.status} />}>

@@ -114,3 +114,14 @@
     display: none;
   }
 }
+
+@media (height < 780px) {
+  .cards,
+  .masthead {
+    zoom: 0.9;
+  }
+  .bench {
+    gap: 10px;
+    padding-block: 10px 14px;
+  }
+}

@@ -1,5 +1,12 @@
 .address {
-  overflow: hidden;
+  min-width: 0;
+  padding: 0;
+  border: 0;
+  background: var(--surface);
+  color: inherit;
+  font: inherit;
+  text-align: right;
+  cursor: pointer;
   text-overflow: ellipsis;
 }
 .empty {

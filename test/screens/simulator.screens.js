@@ -6,6 +6,9 @@ import { DESKTOP, openSimulator } from '../support/simulator.js';
 
 const WINDOWS = [DESKTOP, { width: 1280, height: 680 }, { width: 1024, height: 768 }];
 
+// The demo company keeps this machine's time, so its notices then agree with the phone's clock.
+test.use({ timezoneId: Intl.DateTimeFormat().resolvedOptions().timeZone });
+
 test('the simulator', async ({ page }) => {
   const [admin] = (await addDemoCompany()).logins;
   await page.setViewportSize(DESKTOP);

@@ -16,7 +16,7 @@ export default function BeaconPin({ map, beacon, chosen }) {
       map={map}
       position={position}
       level={chosen ? 3 : 1}
-      onLift={(pointer) => pointer?.shiftKey || getState().carriedKey || pickUp(beacon)}
+      onLift={(pointer) => pointer?.altKey || getState().carriedKey || pickUp(beacon)}
       onDrag={(to) => isInHand() && phone.moveTo(to)}
       onDrop={(at) => (isInHand() ? setDown() : placeBeacon(key, at))}
     >

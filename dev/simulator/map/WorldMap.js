@@ -69,7 +69,7 @@ export default function WorldMap() {
           ))}
         </ul>
         <p>
-          Drag the phone or a beacon. <kbd>Shift</kbd> leaves the phone behind.
+          Drag the phone or a beacon. <kbd>Alt</kbd> leaves the phone behind.
         </p>
       </footer>
       {failure && (

@@ -107,3 +107,11 @@
   font-weight: 700;
   white-space: nowrap;
 }
+
+@media (height < 780px) {
+  .beacon[data-chosen='false'] {
+    width: 9px;
+    height: 9px;
+    border-width: 1px;
+  }
+}

@@ -18,11 +18,10 @@ const OPTIONS = {
   attributionControl: false,
   // The town is painted again at each step, and cannot follow an animated zoom.
   zoomAnimation: false,
-  // Shift-drag and quick clicks have other jobs here.
-  boxZoom: false,
+  // A click moves the phone.
   doubleClickZoom: false,
 };
-const FIT = { paddingTopLeft: [36, 44], paddingBottomRight: [36, 56], maxZoom: 17, animate: false };
+const FIT = { paddingTopLeft: [36, 32], paddingBottomRight: [36, 48], maxZoom: 17, animate: false };
 
 /** Gives the Leaflet `map`, the ref that `attach`es it, and `fit`, which brings the sites and phone into view. */
 export function useWorldMap() {

@@ -79,3 +79,9 @@
   color: var(--bad);
   font-weight: 600;
 }
+
+@container (width < 700px) {
+  .world footer ul {
+    display: none;
+  }
+}
