@@ -25,12 +25,12 @@ const catalogs = new LRUCache({
 });
 
 /**
- * An organization's `sites` and beacon `links`, from memory unless they are older than `version`.
+ * An organization's `sites` and beacon `links`, from memory while they are of this `version`.
  * `reportedAt` holds each site's last report as far as this instance knows it.
  */
 export async function readCatalog(org, version) {
-  const forceRefresh = catalogs.peek(org.id)?.version < version;
+  const forceRefresh = catalogs.peek(org.id)?.version !== version;
   const catalog = await catalogs.fetch(org.id, { forceRefresh, context: { org, version } });
   // A load that was already under way may have started before the change.
-  return catalog.version >= version ? catalog : readCatalog(org, version);
+  return catalog.version < version ? readCatalog(org, version) : catalog;
 }

@@ -1,11 +1,10 @@
 // One document holds one upload. Each asset's sightings are a JSON string in the `sightings` map: it encodes
 // far faster than nested maps, and a query can fetch one asset's alone.
-import { chunk, LIMITS } from '@picket/core';
+import { LIMITS } from '@picket/core';
 import { FieldPath, Timestamp } from 'firebase-admin/firestore';
 import { digest } from '../digest.js';
 import { pagesOf } from './pages.js';
 
-const ASSETS_PER_QUERY = 30;
 // A few more than are shown, since the last of them only prove that nothing newer is left.
 const HISTORY_PAGE = LIMITS.sightingsShown + 10;
 
@@ -20,12 +19,14 @@ export function scanRefFor(org, device, records) {
 /** Stages an upload's sightings, given by asset id. The commit fails if the upload is already stored. */
 export function stageScan({ org, now }, batch, { ref, device, byAsset, siteNames }) {
   const encode = (sightings) => JSON.stringify(sightings.map(({ key, ...sighting }) => sighting));
+  const times = [...byAsset.values()].flat().map(({ seenAt }) => seenAt);
   batch.create(ref, {
     id: ref.id,
     orgId: org.id,
     deviceId: device.id,
     receivedAt: Timestamp.fromMillis(now),
-    newestSeenAt: Timestamp.fromMillis(Math.max(...[...byAsset.values()].flat().map(({ seenAt }) => seenAt))),
+    oldestSeenAt: Timestamp.fromMillis(Math.min(...times)),
+    newestSeenAt: Timestamp.fromMillis(Math.max(...times)),
     assetIds: [...byAsset.keys()],
     siteNames,
     sightings: Object.fromEntries([...byAsset].map(([assetId, sightings]) => [assetId, encode(sightings)])),
@@ -38,22 +39,16 @@ function sightingsIn(scan, asset) {
   return JSON.parse(scan.get(sightingsField(asset.id)) ?? '[]');
 }
 
-/** A Map from each asset's id to its stored sightings that are later than `after`. */
-export async function readSightingsAfter(org, assets, after) {
-  const readGroup = async (group) => {
-    const ids = group.map(({ id }) => id);
-    const { docs } = await org.scans
-      .where('assetIds', 'array-contains-any', ids)
-      .where('newestSeenAt', '>', Timestamp.fromMillis(after))
-      .orderBy('newestSeenAt', 'desc')
-      .select(...ids.map(sightingsField))
-      .get();
-    return group.map((asset) => [
-      asset.id,
-      docs.flatMap((scan) => sightingsIn(scan, asset)).filter(({ seenAt }) => seenAt > after),
-    ]);
-  };
-  return new Map((await Promise.all(chunk(assets, ASSETS_PER_QUERY).map(readGroup))).flat());
+/** Reads the uploads that overlap a short span, and gives a function from an asset to its sightings in them. */
+export async function readScansBetween(org, from, to) {
+  const { docs } = await org.scans
+    .where('newestSeenAt', '>', Timestamp.fromMillis(from))
+    .where('oldestSeenAt', '<', Timestamp.fromMillis(to))
+    .orderBy('newestSeenAt')
+    .orderBy('oldestSeenAt')
+    .select('sightings')
+    .get();
+  return (asset) => docs.flatMap((scan) => sightingsIn(scan, asset));
 }
 
 /** An asset's latest sightings, newest first. Uploads overlap in time, so they are merged. */

@@ -1,8 +1,8 @@
 // A quiet sighting, of an asset at rest, is stored in its scan but not on the asset. So a crossing in the
 // minute after the asset's `lastSeenAt` may be older than it looks.
-import { STORE_EVERY_MS } from '@picket/core';
+import { groupBy, STORE_EVERY_MS } from '@picket/core';
 import { commitOptimistically } from '../db/conflicts.js';
-import { readSightingsAfter } from '../db/scans.js';
+import { readScansBetween } from '../db/scans.js';
 import { readAssets } from '../db/trackedAssets.js';
 import { evaluate, stageOutcomes } from './evaluation.js';
 
@@ -11,16 +11,25 @@ function contestableAt({ before, movements }) {
   return first && before && first.at < before.lastSeenAt + STORE_EVERY_MS ? first.at : null;
 }
 
+async function findNewerTogether(org, outcomes) {
+  const sightingsOf = await readScansBetween(
+    org,
+    Math.min(...outcomes.map(contestableAt)),
+    Math.max(...outcomes.map(({ before }) => before.lastSeenAt)) + STORE_EVERY_MS,
+  );
+  return outcomes.map((outcome) => [
+    outcome,
+    sightingsOf(outcome.asset).filter(({ seenAt }) => seenAt > contestableAt(outcome)),
+  ]);
+}
+
 /** A Map from each outcome with a contested crossing to the stored sightings that are newer than it. */
 async function findNewer(org, outcomes) {
-  const contestable = outcomes.filter(contestableAt);
-  const assets = contestable.map(({ asset }) => asset);
-  const stored = await readSightingsAfter(org, assets, Math.min(...contestable.map(contestableAt)));
-  const newerThan = (outcome) =>
-    stored.get(outcome.asset.id).filter(({ seenAt }) => seenAt > contestableAt(outcome));
-  return new Map(
-    contestable.map((outcome) => [outcome, newerThan(outcome)]).filter(([, newer]) => newer.length > 0),
+  const byMinute = groupBy(outcomes.filter(contestableAt), (outcome) =>
+    Math.floor(contestableAt(outcome) / STORE_EVERY_MS),
   );
+  const found = await Promise.all([...byMinute.values()].map((together) => findNewerTogether(org, together)));
+  return new Map(found.flat().filter(([, newer]) => newer.length > 0));
 }
 
 /** The outcomes, with each crossing that a newer stored sighting overrules worked out again as late. */

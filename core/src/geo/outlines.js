@@ -21,55 +21,64 @@ function circleOutline({ lat, lng }, radiusM) {
   };
 }
 
-function distanceToEdge(from, to, { eastM, northM }) {
-  const dx = to.eastM - from.eastM;
-  const dy = to.northM - from.northM;
-  const x = eastM - from.eastM;
-  const y = northM - from.northM;
+// A ring is a polygon on its own flat map: `easts` and `norths` in metres, with the first corner again last.
+
+function squaredDistanceToEdge({ easts, norths }, i, { eastM, northM }) {
+  const dx = easts[i + 1] - easts[i];
+  const dy = norths[i + 1] - norths[i];
+  const x = eastM - easts[i];
+  const y = northM - norths[i];
   const along = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
-  return Math.sqrt((x - along * dx) ** 2 + (y - along * dy) ** 2);
+  const gapX = x - along * dx;
+  const gapY = y - along * dy;
+  return gapX * gapX + gapY * gapY;
+}
+
+function distanceToRing(ring, point) {
+  let nearest = Infinity;
+  for (let i = 0; i < ring.easts.length - 1; i += 1) {
+    nearest = Math.min(nearest, squaredDistanceToEdge(ring, i, point));
+  }
+  return Math.sqrt(nearest);
 }
 
 /** Counts the edges that a ray going east from the point crosses. */
 function ringContains(ring, point) {
+  const { easts, norths } = ring;
   const { eastM, northM } = point;
   let inside = false;
-  for (let i = 1; i < ring.length; i += 1) {
-    const from = ring[i - 1];
-    const to = ring[i];
-    const fromRise = from.northM - northM;
-    const toRise = to.northM - northM;
+  for (let i = 0; i < easts.length - 1; i += 1) {
+    const fromRise = norths[i] - northM;
+    const toRise = norths[i + 1] - northM;
     if ((fromRise > EDGE_M && toRise > EDGE_M) || (fromRise < -EDGE_M && toRise < -EDGE_M)) continue;
-    if (distanceToEdge(from, to, point) <= EDGE_M) return true;
+    if (squaredDistanceToEdge(ring, i, point) <= EDGE_M * EDGE_M) return true;
     if (fromRise > 0 === toRise > 0) continue;
-    if (eastM < from.eastM + ((to.eastM - from.eastM) * fromRise) / (fromRise - toRise)) inside = !inside;
+    if (eastM < easts[i] + ((easts[i + 1] - easts[i]) * fromRise) / (fromRise - toRise)) inside = !inside;
   }
   return inside;
 }
 
+function spanOf(degrees) {
+  const [least, most] = [Math.min(...degrees), Math.max(...degrees)];
+  return { middle: (least + most) / 2, reach: (most - least) / 2 + EDGE_DEGREES };
+}
+
 function polygonOutline(vertices) {
   const [origin] = vertices;
-  const ring = [...vertices, origin].map((vertex) => offsetFrom(origin, vertex));
-  const perEdge = (measure) => vertices.map((_, i) => measure(ring[i], ring[i + 1]));
-  const reach = (degreesOf) => Math.max(...vertices.map(degreesOf).map(Math.abs)) + EDGE_DEGREES;
+  const corners = [...vertices, origin].map((vertex) => offsetFrom(origin, vertex));
+  const ring = {
+    easts: new Float64Array(corners.map(({ eastM }) => eastM)),
+    norths: new Float64Array(corners.map(({ northM }) => northM)),
+  };
+  const perEdge = (measure) => vertices.map((_, i) => measure(corners[i], corners[i + 1]));
+  const north = spanOf(vertices.map(({ lat }) => lat));
+  const east = spanOf(vertices.map(({ lng }) => origin.lng + wrapLongitude(lng - origin.lng)));
   return {
-    box: {
-      lat: origin.lat,
-      lng: origin.lng,
-      latReach: reach(({ lat }) => lat - origin.lat),
-      lngReach: reach(({ lng }) => wrapLongitude(lng - origin.lng)),
-    },
+    box: { lat: north.middle, lng: east.middle, latReach: north.reach, lngReach: east.reach },
     areaM2: Math.abs(sum(perEdge((from, to) => from.eastM * to.northM - to.eastM * from.northM))) / 2,
     perimeterM: sum(perEdge((from, to) => Math.hypot(to.eastM - from.eastM, to.northM - from.northM))),
     contains: (point) => ringContains(ring, offsetFrom(origin, point)),
-    edgeDistanceM(point) {
-      const flat = offsetFrom(origin, point);
-      let nearest = Infinity;
-      for (let i = 1; i < ring.length; i += 1) {
-        nearest = Math.min(nearest, distanceToEdge(ring[i - 1], ring[i], flat));
-      }
-      return nearest;
-    },
+    edgeDistanceM: (point) => distanceToRing(ring, offsetFrom(origin, point)),
   };
 }
 

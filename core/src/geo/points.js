@@ -4,7 +4,8 @@ const RADIANS = Math.PI / 180;
 export const M_PER_DEGREE = EARTH_RADIUS_M * RADIANS;
 
 /** A longitude, or a difference of two, brought into -180 to 180. */
-export const wrapLongitude = (degrees) => degrees - 360 * Math.round(degrees / 360);
+export const wrapLongitude = (degrees) =>
+  Math.abs(degrees) <= 180 ? degrees : degrees - 360 * Math.round(degrees / 360);
 
 export const metresPerDegreeEast = (lat) => M_PER_DEGREE * Math.cos(lat * RADIANS);
 

@@ -5,8 +5,7 @@ const indexes = new WeakMap();
 
 function entryFor(site) {
   const { vertices, center, radiusM } = site;
-  const outline = outlineOf(site);
-  return { site, outline, box: outline.box, vertices, center, radiusM };
+  return { site, outline: outlineOf(site), vertices, center, radiusM };
 }
 
 const describes = (entry, site) =>
@@ -17,6 +16,10 @@ const describes = (entry, site) =>
 
 function buildIndex(sites) {
   const entries = sites.map(entryFor);
+  // Packed, because every point is held against every box.
+  const [lats, lngs, latReaches, lngReaches] = ['lat', 'lng', 'latReach', 'lngReach'].map((side) =>
+    Float64Array.from(entries, ({ outline }) => outline.box[side]),
+  );
   const byId = new Map(entries.map((entry) => [entry.site.id, entry]));
   const areaOf = (id) => byId.get(id).outline.areaM2;
   const smallestFirst = (ids) =>
@@ -28,11 +31,10 @@ function buildIndex(sites) {
     idsAround(point) {
       const { lat, lng } = point;
       const around = [];
-      for (const entry of entries) {
-        const { box } = entry;
-        if (Math.abs(lat - box.lat) > box.latReach) continue;
-        if (Math.abs(wrapLongitude(lng - box.lng)) > box.lngReach) continue;
-        if (entry.outline.contains(point)) around.push(entry.site.id);
+      for (let i = 0; i < entries.length; i += 1) {
+        if (Math.abs(lat - lats[i]) > latReaches[i]) continue;
+        if (Math.abs(wrapLongitude(lng - lngs[i])) > lngReaches[i]) continue;
+        if (entries[i].outline.contains(point)) around.push(entries[i].site.id);
       }
       return smallestFirst(around);
     },

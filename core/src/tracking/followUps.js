@@ -40,7 +40,7 @@ export function followUp({ sites, timeZone, state, now }) {
     } else {
       const alert = { type, siteId, at: dueAt, leftAt: at, ...positionOf(mark.owed) };
       alerts.push(alert);
-      paid.set(mark, markAlerted(mark, alert));
+      paid.set(mark, markAlerted(site, mark, alert));
     }
   }
   return { state: { ...state, marks: state.marks.map((mark) => paid.get(mark) ?? mark) }, reminders, alerts };

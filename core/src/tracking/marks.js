@@ -2,18 +2,20 @@
 //   left, returned   when the last alert of each type happened, which starts its cooldown
 //   told             the type of the last alert or reminder
 //   owed             a held-back movement that a follow-up must make good, or null
+//   keptUntil        when its cooldowns are over, and it can go if it owes nothing
 import { LIMITS, MINUTE_MS } from '../limits.js';
 import { isAlertTime } from './alertHours.js';
-
-const LONGEST_COOLDOWN_MS = LIMITS.cooldownMin.max * MINUTE_MS;
 
 export const isSwitchedOn = (site, type) =>
   (type === 'left' ? site.alertOnLeave : site.alertOnReturn) !== false;
 
-export const cooldownEnd = (site, mark, type) =>
-  mark[type] + (site.cooldownMin ?? LIMITS.cooldownMin.default) * MINUTE_MS;
+const cooldownMs = (site) => (site.cooldownMin ?? LIMITS.cooldownMin.default) * MINUTE_MS;
 
-export const markAlerted = (mark, { type, at }) => ({ ...mark, [type]: at, told: type, owed: null });
+export const cooldownEnd = (site, mark, type) => mark[type] + cooldownMs(site);
+
+export function markAlerted(site, mark, { type, at }) {
+  return { ...mark, [type]: at, told: type, owed: null, keptUntil: at + cooldownMs(site) };
+}
 
 function reasonToHoldBack(site, timeZone, mark, { type, at }) {
   if (!isSwitchedOn(site, type)) return 'switched_off';
@@ -26,7 +28,7 @@ function isOwed(mark, { type, heldBack }) {
   return heldBack === 'cooldown' ? mark.told !== type : heldBack === 'outside_hours' && type === 'left';
 }
 
-const stillMatters = (mark, at) => mark.owed || at - Math.max(mark.left, mark.returned) < LONGEST_COOLDOWN_MS;
+const stillMatters = (mark, at) => at < mark.keptUntil || mark.owed !== null;
 
 /** Turns a crossing into a movement, which says whether its alert is held back, and updates the marks. */
 export function judgeCrossing({ site, timeZone, marks }, crossing) {
@@ -37,12 +39,13 @@ export function judgeCrossing({ site, timeZone, marks }, crossing) {
     returned: null,
     told: null,
     owed: null,
+    keptUntil: at,
   };
   const heldBack = reasonToHoldBack(site, timeZone, before, crossing);
-  const movement = { ...crossing, heldBack, reportedLate: false };
+  const movement = { heldBack, reportedLate: false, ...crossing };
   const after = heldBack
     ? { ...before, owed: isOwed(before, movement) ? movement : null }
-    : markAlerted(before, crossing);
+    : markAlerted(site, before, crossing);
   return { movement, marks: [...marks.filter((mark) => mark !== before && stillMatters(mark, at)), after] };
 }
 

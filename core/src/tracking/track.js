@@ -58,7 +58,6 @@ function takeLate({ index }, result, late, next) {
   result.movements.push(
     ...crossings.map((crossing) => ({ ...crossing, heldBack: null, reportedLate: true })),
   );
-  state.crossings = logCrossings(state.crossings, crossings);
   state.lateTrip = lateTrip;
 }
 
@@ -78,7 +77,6 @@ function takeTimely({ index, timeZone }, result, fix) {
     const { site } = index.byId.get(crossing.siteId);
     const { movement, marks } = judgeCrossing({ site, timeZone, marks: state.marks }, crossing);
     state.marks = marks;
-    state.crossings = logCrossings(state.crossings, [crossing]);
     result.movements.push(movement);
     if (!movement.heldBack) result.alerts.push(crossing);
   }
@@ -102,6 +100,7 @@ export function track({ sites, sightings, state: stored, timeZone = 'UTC' }) {
   if (before.place) takeSites(world, result);
   if (late.length > 0) takeLate(world, result, late, timely[0]);
   for (const fix of timely) takeTimely(world, result, fix);
+  if (result.movements.length > 0) state.crossings = logCrossings(state.crossings, result.movements);
   // Only a newer sighting ends Unknown.
   if (timely.length === 0 && before.status === 'unknown') state.status = 'unknown';
 
