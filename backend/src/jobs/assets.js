@@ -1,10 +1,11 @@
 import { chunk, sameTags, unique } from '@picket/core';
 import pLimit from 'p-limit';
 import { movementsOf } from '../db/refs.js';
+import { sweep } from '../db/sweep.js';
 
 const IDS_PER_QUERY = 30;
 const WRITES_PER_COMMIT = 400;
-const QUERIES_AT_ONCE = 16;
+const QUERIES_AT_ONCE = 25;
 
 async function readTagsByAsset(reader, org, assetIds) {
   const assets = await reader.getAll(...assetIds.map((id) => org.assets.doc(id)), { fieldMask: ['tagIds'] });
@@ -44,8 +45,10 @@ export const retagAlerts = {
 
 export const deleteMovements = {
   name: 'deleteMovements',
-  run: ({ db, org }, { assetIds }) =>
-    pLimit(QUERIES_AT_ONCE).map(assetIds, (id) => db.recursiveDelete(movementsOf(org.assets.doc(id)))),
+  run: ({ org }, { assetIds }) =>
+    pLimit(QUERIES_AT_ONCE).map(assetIds, (id) =>
+      sweep(movementsOf(org.assets.doc(id)), (batch, ref) => batch.delete(ref)),
+    ),
 };
 
 export const assetJobs = [retagAlerts, deleteMovements];
