@@ -47,6 +47,16 @@ test('a cluster splits or opens as a list, and a pin opens its card', async ({ p
   await expect(button(page, 'Generator, Off site')).toBeInViewport();
 });
 
+test('with location refused, "Show where I am" offers Settings', async ({ page, company }) => {
+  const refusal = { location: 'denied' };
+  await openAs(page, await company.addMember(), { permissions: refusal, answers: refusal });
+  await openTab(page, 'Map');
+  await expect(shown(page, 'No pins yet')).toBeVisible();
+  await button(page, 'Show where I am').click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Open Settings' }).click();
+  await expect.poll(() => phoneIn(page).read('settingsOpen')).toBe(true);
+});
+
 test('without a map, assets are listed and a site can be typed', async ({ page, company }) => {
   await page.clock.install();
   async function waitOutTheMap() {

@@ -1,5 +1,5 @@
 import { LIMITS, offsetBy } from '@picket/core';
-import { countIn, dataOf } from '../support/database.js';
+import { countIn, dataOf, failCommitsFrom } from '../support/database.js';
 import { createYards, east, inWords, minute } from '../support/tracking.js';
 
 const at = (eastM, northM) => offsetBy(east(0), { eastM, northM });
@@ -105,6 +105,21 @@ test('drawing, redrawing and deleting place assets again without an alert, and a
   await admin.call('saveSite', { id: A, name: 'Main' });
   await drill.see(900, minute(3));
   expect(inWords(await alerts())).toEqual(['left Main']);
+});
+
+test('a deletion whose placing is cut short succeeds, and the schedule finishes it', async () => {
+  const { admin, backend, addAsset, runSchedule, A } = await createYards();
+  const drill = await addAsset();
+  await drill.see(0, minute(1));
+
+  const cure = failCommitsFrom(backend, 2);
+  await admin.call('deleteSite', { id: A });
+  expect(await drill.read()).toMatchObject({ currentSiteId: A });
+  expect(backend.logs.at(-1)).toMatchObject({ level: 'error', error: 'Cut short' });
+
+  cure();
+  await runSchedule('resumeJobs', minute(4));
+  expect(await drill.read()).toMatchObject({ status: 'off_site', currentSiteId: null });
 });
 
 test('an organization at the limit can edit its sites but add none', async () => {

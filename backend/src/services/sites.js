@@ -1,5 +1,6 @@
+import { setTimeout as delay } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
-import { formatNumber, LIMITS, SITE_DEFAULTS, siteSchema } from '@picket/core';
+import { formatNumber, LIMITS, SECOND_MS, SITE_DEFAULTS, siteSchema } from '@picket/core';
 import { stageCatalogChange } from '../db/catalogVersion.js';
 import { blocked, notFound } from '../errors.js';
 import { placeAssets } from '../jobs/sites.js';
@@ -8,6 +9,17 @@ import { stageJob } from './jobs.js';
 
 // These decide where an asset is, or when its reminder is due.
 const PLACING_FIELDS = ['shape', 'vertices', 'center', 'radiusM', 'cooldownMin', 'alertHours'];
+
+// Less than a phone waits for an answer.
+const PLACING_WAIT_MS = 6 * SECOND_MS;
+
+/** The change is already stored, so slow or failed placing must not read as a failed save. The schedule finishes it. */
+async function waitForPlacing({ log, org }, finishPlacing) {
+  const placed = finishPlacing().catch((error) =>
+    log.error('Placing assets failed and will run again', { orgId: org.id, error: error.message }),
+  );
+  await Promise.race([placed, delay(PLACING_WAIT_MS, undefined, { ref: false })]);
+}
 
 async function requireRoomForSite(org, transaction) {
   const { count } = (await transaction.get(org.sites.count())).data();
@@ -36,7 +48,7 @@ export async function saveSite(ctx, { id, draftId, ...edits }) {
     return PLACING_FIELDS.some(changed) ? stageJob(ctx, transaction, placeAssets, {}) : null;
   });
 
-  await finishPlacing?.();
+  if (finishPlacing) await waitForPlacing(ctx, finishPlacing);
   return { id: ref.id };
 }
 
@@ -48,5 +60,5 @@ export async function deleteSite(ctx, { id }) {
   stageCatalogChange(batch, ctx.org);
   const finishPlacing = stageJob(ctx, batch, placeAssets, {});
   await batch.commit();
-  await finishPlacing();
+  await waitForPlacing(ctx, finishPlacing);
 }

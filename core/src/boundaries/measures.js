@@ -1,3 +1,4 @@
+import { perRecord } from '../assets/perRecord.js';
 import { distanceM, offsetBy, offsetFrom, siteContains } from '../geo/index.js';
 import { outlineOf } from '../geo/outlines.js';
 import { edgesMeet, flatEdges, lengthOf } from './edges.js';
@@ -11,7 +12,7 @@ export function perimeterM({ shape, vertices, radiusM }) {
 }
 
 /** The south-west and north-east corners of the box around a boundary; none while nothing is drawn. */
-export function extentOf({ shape, vertices, center, radiusM }) {
+export const extentOf = perRecord(({ shape, vertices, center, radiusM }) => {
   if (shape === 'circle') {
     return center
       ? [-radiusM, radiusM].map((reach) => offsetBy(center, { eastM: reach, northM: reach }))
@@ -23,6 +24,18 @@ export function extentOf({ shape, vertices, center, radiusM }) {
   return [Math.min, Math.max].map((most) =>
     offsetBy(vertices[0], { eastM: most(...easts), northM: most(...norths) }),
   );
+});
+
+/** Gives a function that counts the pins inside a boundary. It tests each pin's position only once. */
+export function pinCounterFor(boundary) {
+  const holds = perRecord((point) => siteContains(boundary, point));
+  return (pins) => pins.filter(({ point }) => holds(point)).length;
+}
+
+function boxesMeet(a, b) {
+  const [southWest, northEast] = extentOf(a);
+  const [size, from, to] = [northEast, ...extentOf(b)].map((point) => offsetFrom(southWest, point));
+  return ['eastM', 'northM'].every((axis) => from[axis] <= size[axis] && to[axis] >= 0);
 }
 
 function circleOverlaps({ center, radiusM }, other) {
@@ -45,8 +58,7 @@ function sharesGroundBesideEdges(polygon, other) {
 }
 
 export function boundariesOverlap(a, b) {
-  const [outlineA, outlineB] = [outlineOf(a), outlineOf(b)];
-  if (outlineA.south > outlineB.north || outlineB.south > outlineA.north) return false;
+  if (!boxesMeet(a, b)) return false;
   if (a.shape === 'circle') return circleOverlaps(a, b);
   if (b.shape === 'circle') return circleOverlaps(b, a);
   if (sharesGroundBesideEdges(a, b) || sharesGroundBesideEdges(b, a)) return true;

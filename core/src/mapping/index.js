@@ -1,3 +1,3 @@
 export * from './camera.js';
-export * from './clusters.js';
+export { clusterPins, cameraSplitting, pinsOf } from './clusters.js';
 export * from './labels.js';

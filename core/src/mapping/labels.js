@@ -1,4 +1,3 @@
-import { perRecord } from '../assets/perRecord.js';
 import { extentOf } from '../boundaries/measures.js';
 import { fromScreen, toScreen } from './camera.js';
 import { MOST_CLUSTERS, MOST_MARKERS } from './clusters.js';
@@ -6,14 +5,12 @@ import { MOST_CLUSTERS, MOST_MARKERS } from './clusters.js';
 const CLUSTER_POINTS = 52;
 const GAP_POINTS = 3;
 
-const extentOfSite = perRecord(extentOf);
-
 const collide = (a, b) =>
   Math.abs(a.x - b.x) < (a.width + b.width) / 2 && Math.abs(a.y - b.y) < (a.height + b.height) / 2;
 
 /** Under the site or over it, clear of a cluster at its middle even when the site itself is a speck. */
 function spotsFor(site, view, size) {
-  const [southWest, northEast] = extentOfSite(site).map((point) => toScreen(view, point));
+  const [southWest, northEast] = extentOf(site).map((point) => toScreen(view, point));
   const [x, y] = [(southWest.x + northEast.x) / 2, (southWest.y + northEast.y) / 2];
   const reach = Math.max(southWest.y - y, CLUSTER_POINTS / 2) + size.height / 2 + GAP_POINTS;
   // The name of a site near the side of the screen slides inwards, so that it is not cut off.

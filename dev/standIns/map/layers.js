@@ -26,16 +26,12 @@ export function LeafletShape({ map, shape }) {
   return null;
 }
 
-export function LeafletMarker({
-  map,
-  marker: { point, width, height, anchorY = 0.5, view, label, onPress },
-}) {
+export function LeafletMarker({ map, marker: { point, width, height, view, label, onPress } }) {
   // Kept from the first render, as a phone's map keeps its first picture of the view.
   const [firstView] = useState(view);
   const [element] = useState(() => document.createElement('div'));
   const [layer] = useState(() => {
-    const iconAnchor = [width / 2, height * anchorY];
-    const icon = L.divIcon({ html: element, className: '', iconSize: [width, height], iconAnchor });
+    const icon = L.divIcon({ html: element, className: '', iconSize: [width, height] });
     return L.marker(point, { icon, interactive: false, keyboard: false });
   });
 

@@ -6,7 +6,7 @@ import { toCoordinate } from './conversions';
 // A marker is a picture of its view. Taking it on every frame is costly, and taking it at once leaves it blank.
 const DRAWN_AFTER_MS = 400;
 
-function GoogleMarker({ marker: { point, width, height, anchorY = 0.5, view, label, onPress } }) {
+function GoogleMarker({ marker: { point, width, height, view, label, onPress } }) {
   const [drawn, setDrawn] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setDrawn(true), DRAWN_AFTER_MS);
@@ -16,7 +16,7 @@ function GoogleMarker({ marker: { point, width, height, anchorY = 0.5, view, lab
   return (
     <Marker
       coordinate={toCoordinate(point)}
-      anchor={{ x: 0.5, y: anchorY }}
+      anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!drawn}
       tappable={Boolean(onPress)}
       stopPropagation

@@ -7,7 +7,7 @@ import GoogleSurface from './GoogleSurface';
  * `<Surface>` takes `initialCamera`, `height`, `satellite`, `dark`, `interactive`, and
  * - `shapes`: `{ key, kind: 'polygon' | 'line', points }` or `{ key, kind: 'circle', center, radiusM }`,
  *   with `stroke`, `strokeWidth` and `fill`. They let taps through.
- * - `markers`: `{ key, point, width, height, view, anchorY?, label?, onPress? }`. A view is drawn once, so
+ * - `markers`: `{ key, point, width, height, view, label?, onPress? }`. A view is drawn once, so
  *   its key changes with its look.
  * It calls `onLoad()`, `onTap(point)`, `onMoveStart()` and `onMoveEnd(camera)`. Its ref has `moveTo(camera)`.
  *

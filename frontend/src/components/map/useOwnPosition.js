@@ -2,6 +2,7 @@ import { fixProblem, LIMITS } from '@picket/core';
 import { useEffect, useState } from 'react';
 import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
 import { useAdapters } from '../../context/RuntimeContext';
+import { logIfUnexpected } from '../../utils/failures';
 
 const NO_FIX = "Couldn't find your position. Check that location is on";
 const TOO_ROUGH = `Your position is over ${LIMITS.worstAccuracyM} m out. Move into the open and try again`;
@@ -53,7 +54,8 @@ export function useOwnPosition({ following }) {
     setLocating(true);
     try {
       return await findFix(precise);
-    } catch {
+    } catch (error) {
+      logIfUnexpected(error);
       announce(NO_FIX, 'bad');
       return null;
     } finally {

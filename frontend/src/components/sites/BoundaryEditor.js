@@ -34,7 +34,7 @@ export default function BoundaryEditor({ drawing, siteId, onClose }) {
   const map = useMapView();
   const { fix, locate, locating } = useOwnPosition({ following: true });
   const camera = useDrawingCamera({ map, boundary: drawing.boundary, otherSites, fix, top: belowHint });
-  const facts = useBoundaryFacts(drawing.shown, { pins, otherSites });
+  const facts = useBoundaryFacts(drawing, { pins, otherSites });
   const layers = useDrawingLayers({ drawing, view: map.view, satellite, fix, pins, otherSites });
 
   async function placeHere() {

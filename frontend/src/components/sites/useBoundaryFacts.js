@@ -1,18 +1,17 @@
-import { boundariesOverlap, boundaryProblem, siteContains } from '@picket/core';
+import { boundariesOverlap, boundaryProblem, pinCounterFor } from '@picket/core';
 import { useDeferredValue, useMemo } from 'react';
 
-/** What is wrong with a boundary, how many of the `pins` it holds, and which other sites it overlaps. */
-export function useBoundaryFacts(boundary, { pins, otherSites }) {
-  const problem = useMemo(() => boundaryProblem(boundary), [boundary]);
-  // Testing every asset may trail a drag, so that the handle never does.
-  const sound = useDeferredValue(problem ? null : boundary);
-  const assetsInside = useMemo(
-    () => sound && pins.reduce((count, { point }) => count + Number(siteContains(sound, point)), 0),
-    [sound, pins],
-  );
+/** What is wrong with a drawing, how many of the `pins` it holds, and which other sites it overlaps. */
+export function useBoundaryFacts(drawing, { pins, otherSites }) {
+  const problem = useMemo(() => boundaryProblem(drawing.shown), [drawing.shown]);
+
+  // Testing every asset and site waits until a drag has ended and been drawn, so that no handle lags.
+  const boundary = useDeferredValue(drawing.boundary);
+  const countInside = useMemo(() => (boundaryProblem(boundary) ? null : pinCounterFor(boundary)), [boundary]);
+  const assetsInside = useMemo(() => countInside && countInside(pins), [countInside, pins]);
   const overlapped = useMemo(
-    () => (sound ? otherSites.filter((site) => boundariesOverlap(sound, site)) : []),
-    [sound, otherSites],
+    () => (countInside ? otherSites.filter((site) => boundariesOverlap(boundary, site)) : []),
+    [countInside, boundary, otherSites],
   );
-  return { problem, assetsInside, overlapped };
+  return { problem, assetsInside: problem ? null : assetsInside, overlapped };
 }
