@@ -1,8 +1,10 @@
+import { MINUTE_MS } from '@picket/core';
 import { beaconNumbered, stockAssets } from '../support/assets.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { beaconOnAir } from '../support/registers.js';
 import { chooseFromMore, countTab, pickFile, sharedBy } from '../support/registerSteps.js';
+import { createYards } from '../support/tracking.js';
 
 test('a register with unknown headers is corrected, survives a lost answer, and exports and imports back unchanged', async ({
   page,
@@ -83,4 +85,26 @@ test('Link beacons on an iPhone takes a new UUID, never guesses, and can undo', 
   await expect(page.getByRole('heading', { name: 'Saw' })).toBeVisible();
   await expect(button(page, 'Link this beacon')).toBeEnabled();
   expect(await beaconOfSaw()).toBeNull();
+});
+
+test('an asset’s movements are exported with why an alert was held back', async ({ page, backend }) => {
+  const yards = await createYards(backend);
+  const { id: tools } = await yards.admin.call('saveTag', { name: 'Tools' });
+  const drill = await yards.addAsset({ name: '=Drill 1/2"', tagIds: [tools] });
+  const start = Date.now() - MINUTE_MS;
+  await yards.phone.report(
+    [0, 900, 0, 900].map((eastM, step) => drill.sighting(eastM, start + step * 15_000)),
+  );
+  await openAs(page, await yards.addMember({ tagIds: [tools] }));
+  await page.getByRole('button', { name: 'Drill' }).click();
+
+  const { name, lines } = await sharedBy(page, () => button(page, 'Export movements').click());
+
+  expect(name).toMatch(/^Movements-of-Drill-1-2-\d{4}-\d\d-\d\d\.csv$/);
+  expect(lines.map((line) => line.replace(/^"[\d-]{10} [\d:]{8}"/, 'TIME'))).toEqual([
+    '"Time (America/Chicago)","Asset","Serial number","Event","Site","Latitude","Longitude","Remark"',
+    `TIME,"'=Drill 1/2""",,"Left","A",41.88,-87.619129,"No alert: within the site’s cooldown"`,
+    `TIME,"'=Drill 1/2""",,"Returned","A",41.88,-87.63,`,
+    `TIME,"'=Drill 1/2""",,"Left","A",41.88,-87.619129,`,
+  ]);
 });

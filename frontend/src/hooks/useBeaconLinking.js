@@ -42,7 +42,7 @@ export function useBeaconLinking(firstAssetId) {
   }
 
   const link = useAction(async (firebase, beacon) => {
-    await save(firebase, { id: asset.id, ...beaconFields(beacon) });
+    await save(firebase, { id: asset.id, ...beaconFields(beacon), onlyIfUnlinked: true });
     haptics.success();
     setLinks((earlier) => [...earlier, { asset, beacon }]);
   });

@@ -1,14 +1,9 @@
-import { homeSiteIdOf, registerColumns, statusAt } from '@picket/core';
+import { describeMovement, homeSiteIdOf, registerColumns, statusAt } from '@picket/core';
 import { format } from 'date-fns/format';
 import { ROLL_CALL_LOOKS } from '../constants/rollCall';
 import { STATUS_LOOKS } from '../constants/statuses';
 
 const EVENTS = { left: 'Left', returned: 'Returned', found: 'Found' };
-const HELD_BACK = {
-  cooldown: 'Held back by the cooldown',
-  switched_off: 'Switched off for the site',
-  outside_hours: 'Outside alert hours',
-};
 const LONGEST_TITLE = 50;
 
 /** Names come from users, so only their letters and digits go into a file's name. */
@@ -58,8 +53,7 @@ export const movementColumns = (asset) => [
   ['Event', ({ type }) => EVENTS[type]],
   ['Site', ({ siteName }) => siteName],
   ...pointColumns('lat', 'lng'),
-  ['Alert', ({ alertId, heldBack }) => (alertId ? 'Raised' : (HELD_BACK[heldBack] ?? 'None'))],
-  ['Reported late', ({ reportedLate }) => (reportedLate ? 'Yes' : 'No')],
+  ['Remark', (movement) => describeMovement(movement).remark],
 ];
 
 /** For assets that each carry their `result` in the roll call. */
