@@ -1,7 +1,8 @@
 import { beaconOf } from '../support/beacons.js';
 import { button, expect, openAs, shown, signIn, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { deviceCard, openSetting } from '../support/scanning.js';
+import { deviceCard } from '../support/scanning.js';
+import { openSetting, signOut } from '../support/team.js';
 import { createYards, east, inWords } from '../support/tracking.js';
 
 /** A second admin, signed in, whose phone has reported a drill on site. */
@@ -81,8 +82,7 @@ test('signing out offline stops scanning, and the push token goes at the next co
 }) => {
   const { phone, pushTokens, uploadAsBefore } = await setUp(page, backend);
   await phone.setState({ airplane: true });
-  await openSetting(page, 'Sign out');
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await signOut(page);
   await expect(button(page, 'Sign in')).toBeVisible();
   expect(await phone.read('pace')).toBeNull();
 

@@ -3,7 +3,8 @@ import { everyPermission } from '../../dev/standIns/phone.js';
 import { beaconOf } from '../support/beacons.js';
 import { button, expect, openApp, openAs, openTab, shown, signIn, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { openSetting } from '../support/scanning.js';
+import { openPhoneHealth } from '../support/scanning.js';
+import { openSetting } from '../support/team.js';
 import { createYards, east, inWords } from '../support/tracking.js';
 
 test('Acceptance check 7: sightings queued in airplane mode upload in order of seenAt', async ({
@@ -19,7 +20,7 @@ test('Acceptance check 7: sightings queued in airplane mode upload in order of s
   });
   await page.clock.install({ time: Date.now() - 20 * MINUTE_MS });
   await openAs(page, admin, { position: east(0) });
-  await openSetting(page, 'Phone health');
+  await openPhoneHealth(page);
   await expect(shown(page, '0 of 1')).toBeVisible();
 
   await phone.setState({ airplane: true, foreground: false });
@@ -96,7 +97,7 @@ test('onboarding asks once, a permission at a time, and a skipped one can be all
 
 test('a pause outlasts a restart, and the admin sees it', async ({ page, company }) => {
   await openAs(page, company.admin);
-  await openSetting(page, 'Phone health');
+  await openPhoneHealth(page);
   await page.getByRole('button', { name: 'Pause until tomorrow' }).click();
   await expect(shown(page, 'Paused until 05:00')).toBeVisible();
 

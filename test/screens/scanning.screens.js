@@ -4,7 +4,8 @@ import { everyPermission } from '../../dev/standIns/phone.js';
 import { beaconOf } from '../support/beacons.js';
 import { button, expect, openApp, openAs, shown, signIn, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { deviceCard, openSetting } from '../support/scanning.js';
+import { deviceCard, openPhoneHealth } from '../support/scanning.js';
+import { openSetting } from '../support/team.js';
 import { capture } from '../support/screens.js';
 import { createYards, east } from '../support/tracking.js';
 
@@ -40,7 +41,7 @@ test('onboarding, and a phone that was refused', async ({ page, company }) => {
   }
   await expect(shown(page, 'No assets yet')).toBeVisible();
   await capture(page, 'scanning-off');
-  await openSetting(page, 'Phone health');
+  await openPhoneHealth(page);
   await expect(shown(page, 'What to fix')).toBeVisible();
   await capture(page, 'phone-health-hindered');
 });
@@ -49,7 +50,7 @@ test('phone health', async ({ page, backend }) => {
   const { admin, addAsset } = await createYards(backend);
   const tools = await Promise.all([addAsset(), addAsset(), addAsset()]);
   await openAs(page, admin, { position: east(0), beacons: tools.slice(1).map(beaconOf) });
-  await openSetting(page, 'Phone health');
+  await openPhoneHealth(page);
   await expect(shown(page, 'just now')).toHaveCount(2);
   await capture(page, 'phone-health');
 

@@ -1,8 +1,9 @@
 import { openTab } from './browser.js';
+import { card } from './team.js';
 
-export async function openSetting(page, name) {
+export async function openPhoneHealth(page) {
   await openTab(page, 'Settings');
-  await page.getByRole('button', { name }).click();
+  await card(page, 'Phone health').click();
 }
 
 export const deviceCard = (page, { name }) => page.getByRole('group', { name: `${name}'s phone` });

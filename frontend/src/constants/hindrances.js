@@ -40,7 +40,7 @@ export const HINDRANCE_WORDS = {
   location_approximate: {
     icon: 'location',
     title: SCANNING_OFF,
-    message: 'Allow precise location. An approximate one can be kilometres out.',
+    message: 'Allow precise location. A rough one can be kilometres out.',
     summary: 'No precise location',
     permission: 'location',
   },

@@ -24,7 +24,7 @@ function headline([worst], [fault], state) {
   if (fault) return { icon: 'warning', tone: 'warn', title: 'Needs attention', message: `${fault.summary}.` };
   if (!state.online) {
     const message = 'Sightings wait on this phone until it reconnects.';
-    return { icon: 'cloud-offline', tone: 'brand', title: 'Scanning without a connection', message };
+    return { icon: 'cloud-offline', tone: 'brand', title: 'Offline, still scanning', message };
   }
   return { icon: 'radio', tone: 'good', title: 'Scanning', message: describeListening(state) };
 }
