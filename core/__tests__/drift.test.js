@@ -106,6 +106,13 @@ describe.each([
     expect(alertsOf(passing.map((sighting) => ({ ...sighting, rssi: -60 })))).toHaveLength(1);
   });
 
+  test('nor does one that hears it faintly from the road', () => {
+    const fromTheRoad = (rssi) => [seen(45, minute(0)), seen(135, minute(5), { rssi })];
+    expect(alertsOf(fromTheRoad(-92))).toEqual([]);
+    expect(alertsOf(fromTheRoad(-60))).toHaveLength(1);
+    expect(alertsOf([seen(0, minute(0)), seen(130, minute(5), { rssi: -100 })])).toHaveLength(1);
+  });
+
   test('still phones that stand in a row are no travel', () => {
     const row = Array.from({ length: 40 }, (_, i) => seen(25 + 28 * (i % 4), second(2.5 * i)));
     expect(alertsOf(row)).toEqual([]);
@@ -147,6 +154,11 @@ describe('the smallest site', () => {
 
   test('is entered at once from far away', () => {
     expect(alertsOf([2000, 5])).toEqual(['returned shed']);
+  });
+
+  test('is not entered by a beacon that a phone inside hears faintly', () => {
+    const faint = scans([45, ...times(60, 0)]).map((sighting) => ({ ...sighting, rssi: -92 }));
+    expect(tracker([circle('shed', 0, 20)]).uploadEach(faint).alerts).toEqual([]);
   });
 
   test('can be entered from nearby on fixes that are wider than it', () => {

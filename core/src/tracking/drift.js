@@ -23,27 +23,30 @@ export function metresAcross({ outline, inside }, point) {
 /** About how far one can get across a boundary: the radius of a round site, and no limit on the way out. */
 const roomAcrossM = ({ outline, inside }) => (inside ? Infinity : (2 * outline.areaM2) / outline.perimeterM);
 
-/**
- * The whole accuracy circle is across the edge, and far from where the asset was.
- * Less far will do for entering a small site, which a stray fix seldom hits.
- */
-export function isPlain(boundary, { accuracyM }, acrossM, movedM) {
-  const clearM = Math.min(CLEARLY_MOVED_M, roomAcrossM(boundary));
-  return acrossM > accuracyM && Math.max(acrossM, movedM) - accuracyM >= clearM;
-}
-
 /** A fix places the phone. A faint beacon may lie this far from it, on the other side of the fence. */
 function earshotM({ rssi }) {
   return rssi < 0 ? Math.min(SIGNAL.farthestM, 10 ** ((SIGNAL.atOneMetre - rssi) / 20)) : 0;
 }
 
+/**
+ * The whole accuracy circle is across the edge, and far from where the asset was.
+ * Less far will do for entering a small site, which a stray fix seldom hits.
+ */
+export function isPlain(boundary, fix, acrossM, movedM) {
+  const clearM = Math.min(CLEARLY_MOVED_M, roomAcrossM(boundary));
+  const leastMovedM = Math.max(acrossM, movedM) - Math.max(fix.accuracyM, earshotM(fix));
+  return acrossM > fix.accuracyM && leastMovedM >= clearM;
+}
+
 /** What one fix says for a crossing, or against it when negative. A poor fix says little against. */
 function strengthOf(boundary, fix, acrossM) {
-  const errorM = Math.max(fix.accuracyM, (fix.accuracyM + GOOD_ACCURACY_M) / 2, earshotM(fix));
+  const errorM = Math.max(fix.accuracyM, (fix.accuracyM + GOOD_ACCURACY_M) / 2);
   // No wide accuracy circle fits into a small site, which must still be possible to enter.
-  const marginM = Math.min(errorM, roomAcrossM(boundary) / 3);
+  const marginM = Math.max(Math.min(errorM, roomAcrossM(boundary) / 3), earshotM(fix));
   const beyond = (acrossM - marginM) / marginM;
-  return beyond > 0 ? Math.min(EVIDENCE.perFix, beyond) : (beyond * GOOD_ACCURACY_M) / errorM;
+  return beyond > 0
+    ? Math.min(EVIDENCE.perFix, beyond)
+    : (beyond * GOOD_ACCURACY_M) / Math.max(errorM, marginM);
 }
 
 /** Fixes that are close in time share their error, so they count for less than fixes far apart. */

@@ -1,7 +1,7 @@
 // Sightings older than the newest one never change the status, but may hold a trip that nobody else reported.
 import { distanceM } from '../geo/points.js';
 import { hasDriftGuard, isPlain, metresAcross } from './drift.js';
-import { boundariesBetween, boundaryOf, followFix, placeAt } from './place.js';
+import { boundariesBetween, boundaryOf, cross, followFix, placeAt } from './place.js';
 import { spotSlackM } from './trail.js';
 
 const CROSSINGS_KEPT = 12;
@@ -16,10 +16,8 @@ export function logCrossings(log, movements) {
 function siteIdsAt(index, { place, crossings }, time) {
   return crossings
     .filter(({ siteId, at }) => at > time && index.byId.has(siteId))
-    .reduceRight((ids, { type, siteId }) => {
-      const others = ids.filter((id) => id !== siteId);
-      return type === 'left' ? [...others, siteId] : others;
-    }, place.siteIds);
+    .map(({ type, siteId }) => ({ type: type === 'left' ? 'returned' : 'left', siteId }))
+    .reduceRight(cross, place.siteIds);
 }
 
 /** True only for a fix that would have decided in any state, so that one which is sent again starts nothing. */
@@ -76,8 +74,8 @@ export function findLateTrips(index, state, late, next) {
   };
 
   // A lone late fix is everyday overlap between phones, and must not cost a write or end a backlog's trip.
-  if (late.length === 1 && !(trip && goesOn(index, state, trip, late[0])))
-    return { crossings, lateTrip: trip };
+  const resumes = trip && goesOn(index, state, trip, late[0]);
+  if (late.length === 1 && !resumes) return { crossings, lateTrip: trip };
 
   late.forEach((fix, i) => {
     if (fix.seenAt <= knownSince) return;

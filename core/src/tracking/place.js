@@ -49,7 +49,7 @@ export function placeAgain(index, { siteIds: earlierIds, settled, trail, doubts:
   return { place: { siteIds, settled, trail, doubts }, redrawn };
 }
 
-const cross = (siteIds, { type, siteId }) =>
+export const cross = (siteIds, { type, siteId }) =>
   type === 'left' ? without(siteIds, [siteId]) : [...siteIds, siteId];
 
 function weighBoundaries(index, place, fix) {
