@@ -1,6 +1,8 @@
 import { foldText } from '@picket/core';
 import { useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useTags } from '../../context/OrgDataContext';
+import { space } from '../../theme';
 import { ActionButton, ChoiceChip, FieldError, SearchField, Stack, Words } from '../ui';
 import TagNameSheet from './TagNameSheet';
 
@@ -17,8 +19,8 @@ function useDropDeleted({ byId, phase, offline, syncing }, value, onChange, just
   }, [byId, phase, offline, syncing]);
 }
 
-/** Chooses any number of tags, by id. Unless `canCreate` is false, a missing one can be made on the spot. */
-export default function TagPicker({ value, onChange, error, canCreate = true }) {
+/** Chooses any number of tags, by id. A missing one can be made on the spot. */
+export default function TagPicker({ value, onChange, error }) {
   const tags = useTags();
   const [search, setSearch] = useState('');
   const [creating, setCreating] = useState(false);
@@ -41,7 +43,7 @@ export default function TagPicker({ value, onChange, error, canCreate = true }) 
       {tags.items.length > SHOWN_UNCHOSEN && (
         <SearchField label="Search tags" value={search} onChange={setSearch} />
       )}
-      <Stack row wrap gap="sm" style={{ rowGap: 0 }}>
+      <View style={styles.chips}>
         {shown.map(({ id, name }) => (
           <ChoiceChip
             key={id}
@@ -51,16 +53,14 @@ export default function TagPicker({ value, onChange, error, canCreate = true }) 
             onPress={() => toggle(id)}
           />
         ))}
-        {canCreate && (
-          <ActionButton
-            kind="plain"
-            size="small"
-            icon="add"
-            label="New tag"
-            onPress={() => setCreating(true)}
-          />
-        )}
-      </Stack>
+        <ActionButton
+          kind="plain"
+          size="small"
+          icon="add"
+          label="New tag"
+          onPress={() => setCreating(true)}
+        />
+      </View>
       {matches.length > shown.length && (
         <Words variant="small" tone="muted">
           Search to find the other {matches.length - shown.length}.
@@ -71,3 +71,8 @@ export default function TagPicker({ value, onChange, error, canCreate = true }) 
     </Stack>
   );
 }
+
+// A chip's touch target is taller than the chip, and spaces the rows by itself.
+const styles = StyleSheet.create({
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+});

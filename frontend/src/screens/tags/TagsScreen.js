@@ -43,7 +43,7 @@ export default function TagsScreen({ navigation }) {
   const newTag = { label: 'New tag', icon: 'add', onPress: () => open('name') };
   const menu = [
     { label: 'Show assets', icon: 'cube', onPress: () => navigation.push('Assets', { tagId: tag.id }) },
-    { label: 'Rename', icon: 'pencil', onPress: () => open('name', tag) },
+    { label: 'Rename', icon: 'create', onPress: () => open('name', tag) },
     { label: 'Delete', icon: 'trash', destructive: true, onPress: () => open('delete', tag) },
   ];
   const head = (
