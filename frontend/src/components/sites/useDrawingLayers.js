@@ -23,7 +23,7 @@ export function useDrawingLayers({ drawing, view, satellite, fix, pins, otherSit
   const assetDots = useMemo(
     () =>
       (view ? clusterPins(pins, view) : []).map(({ id, point, pins: held }) =>
-        discShape(`assets ${id}`, point, (3 + Math.log2(held.length)) * scale, speckInk, 'speck'),
+        discShape(`assets ${id}`, point, (3 + Math.log(held.length)) * scale, speckInk, 'speck'),
       ),
     [pins, view, scale, speckInk],
   );
