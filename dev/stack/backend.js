@@ -26,12 +26,12 @@ async function outboxEmptied(org, logName) {
   }
 }
 
-export async function startBackend({ seed }, { stopWith, supervise }) {
+export async function startBackend({ app, seed, functionsSource }, { stopWith, supervise }) {
   const mail = await startMailServer({ port: ports.smtp });
   stopWith(mail.close);
   const gateway = await startPushGateway({ port: ports.pushGateway });
   stopWith(gateway.close);
-  const emulators = startEmulators();
+  const emulators = startEmulators({ functionsSource });
   await supervise(emulators);
 
   const services = { ...connectLocally(), log: PROBLEMS_ONLY };
@@ -58,6 +58,9 @@ export async function startBackend({ seed }, { stopWith, supervise }) {
   });
   stopWith(inbox.close);
 
-  const [demo] = seed ? await Promise.all([addDemo(), warmFunctions(FIRST_CALLS_OF_A_PHONE)]) : [];
+  const [demo] = await Promise.all([
+    seed ? addDemo() : null,
+    (app || seed) && warmFunctions(FIRST_CALLS_OF_A_PHONE),
+  ]);
   return { mail, gateway, demo };
 }

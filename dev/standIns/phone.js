@@ -1,9 +1,7 @@
-import { beaconKey } from '@picket/core';
+import { beaconKey, PERMISSION_KINDS } from '@picket/core';
 import { createStore } from 'zustand/vanilla';
 import { ORIGIN } from '../world/origin.js';
 import { createSignal } from './signal.js';
-
-export const PERMISSION_KINDS = ['bluetooth', 'location', 'backgroundLocation', 'notifications'];
 
 export const everyPermission = (status) => Object.fromEntries(PERMISSION_KINDS.map((kind) => [kind, status]));
 

@@ -89,13 +89,13 @@ test('A beacon dragged out in airplane mode raises its alert only when the netwo
   expect(alert.get('receivedAt').toMillis()).toBeGreaterThan(networkBackAt);
 });
 
-test('A beacon dragged with Alt held leaves the phone behind', async ({ page, company }) => {
+test('A beacon can be dragged without the phone', async ({ page, company }) => {
   const { app, drag, centreOf } = await openSimulator(page, company.admin);
   await expect(app.getByRole('tablist')).toBeVisible();
   const spare = 'Spare beacon 100 / 2';
   const [[x], phoneAt] = [await centreOf(spare), await centreOf('The phone')];
 
-  await page.keyboard.down('Alt');
+  await page.getByRole('checkbox', { name: 'Phone goes along' }).uncheck();
   await drag(spare, [-200, 0]);
   await expect.poll(async () => (await centreOf(spare))[0]).toBeLessThan(x - 190);
   expect(await centreOf('The phone')).toEqual(phoneAt);

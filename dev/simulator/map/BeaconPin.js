@@ -3,7 +3,7 @@ import { usePhoneState, useSimulation, useSimulationState } from '../SimulationC
 import Pin from './Pin.js';
 import styles from './pins.module.css';
 
-export default function BeaconPin({ map, beacon, chosen }) {
+export default function BeaconPin({ map, beacon, chosen, takesPhone }) {
   const { phone, choose, pickUp, setDown, placeBeacon, getState } = useSimulation();
   const { key, asset, major, minor } = beacon;
   const carried = useSimulationState((state) => state.carriedKey === key);
@@ -16,7 +16,7 @@ export default function BeaconPin({ map, beacon, chosen }) {
       map={map}
       position={position}
       level={chosen ? 3 : 1}
-      onLift={(pointer) => pointer?.altKey || getState().carriedKey || pickUp(beacon)}
+      onLift={() => takesPhone && !getState().carriedKey && pickUp(beacon)}
       onDrag={(to) => isInHand() && phone.moveTo(to)}
       onDrop={(at) => (isInHand() ? setDown() : placeBeacon(key, at))}
     >

@@ -2,7 +2,7 @@ import L from 'leaflet';
 import { useEffect, useState } from 'react';
 import { createPortal } from 'react-dom';
 
-/** Shows its children centred on a position. With `onDrop` it can be dragged; `onLift` gets the pointer's event. */
+/** Shows its children centred on a position. With `onDrop` it can be dragged. */
 export default function Pin({ map, position, level = 0, onLift, onDrag, onDrop, children }) {
   const [element] = useState(() => document.createElement('div'));
   const [marker] = useState(() => {
@@ -14,7 +14,6 @@ export default function Pin({ map, position, level = 0, onLift, onDrag, onDrop, 
       keyboard: false,
     });
   });
-  const [grip, setGrip] = useState(null);
   const [dragged, setDragged] = useState(false);
 
   useEffect(() => {
@@ -28,10 +27,9 @@ export default function Pin({ map, position, level = 0, onLift, onDrag, onDrop, 
 
   useEffect(() => {
     const handlers = {
-      mousedown: ({ originalEvent }) => setGrip(originalEvent),
       dragstart() {
         setDragged(true);
-        onLift?.(grip);
+        onLift?.();
       },
       drag: () => onDrag?.(marker.getLatLng()),
       async dragend() {
@@ -41,7 +39,7 @@ export default function Pin({ map, position, level = 0, onLift, onDrag, onDrop, 
     };
     marker.on(handlers);
     return () => void marker.off(handlers);
-  }, [marker, grip, onLift, onDrag, onDrop]);
+  }, [marker, onLift, onDrag, onDrop]);
 
   return createPortal(children, element);
 }

@@ -1,5 +1,6 @@
 import { STATUS_LOOKS } from '@picket/frontend/src/constants/statuses.js';
 import { useColors } from '@picket/frontend/src/theme.js';
+import { useState } from 'react';
 import Glyph from '../../browser/Glyph.js';
 import { chosenBeacon } from '../../simulation/carrying.js';
 import { LeafletShape } from '../../standIns/map/layers.js';
@@ -13,7 +14,7 @@ import styles from './worldMap.module.css';
 
 const LEGEND = [...Object.values(STATUS_LOOKS), { label: 'Spare', tone: 'spare' }];
 
-function Layers({ map }) {
+function Layers({ map, takesPhone }) {
   const { fill } = useColors();
   const state = useSimulationState();
   const { world, trip } = state;
@@ -32,7 +33,13 @@ function Layers({ map }) {
       {world.beacons
         .filter(({ position }) => position)
         .map((beacon) => (
-          <BeaconPin key={beacon.key} map={map} beacon={beacon} chosen={beacon.key === chosenKey} />
+          <BeaconPin
+            key={beacon.key}
+            map={map}
+            beacon={beacon}
+            chosen={beacon.key === chosenKey}
+            takesPhone={takesPhone}
+          />
         ))}
       <PhonePin map={map} />
     </>
@@ -42,6 +49,7 @@ function Layers({ map }) {
 export default function WorldMap() {
   const { map, attach, fit } = useWorldMap();
   const failure = useSimulationState((state) => state.failure);
+  const [takesPhone, setTakesPhone] = useState(true);
   const controls = [
     { label: 'Zoom in', icon: 'add', run: () => map.zoomIn() },
     { label: 'Zoom out', icon: 'remove', run: () => map.zoomOut() },
@@ -51,7 +59,7 @@ export default function WorldMap() {
   return (
     <section className={styles.world} aria-label="The world">
       <div ref={attach} className={styles.surface} />
-      {map && <Layers map={map} />}
+      {map && <Layers map={map} takesPhone={takesPhone} />}
       <div className={styles.controls}>
         {controls.map(({ label, icon, run }) => (
           <button key={label} aria-label={label} title={label} onClick={run}>
@@ -69,7 +77,15 @@ export default function WorldMap() {
           ))}
         </ul>
         <p>
-          Drag the phone or a beacon. <kbd>Alt</kbd> leaves the phone behind.
+          Drag the phone or a beacon
+          <label>
+            <input
+              type="checkbox"
+              checked={takesPhone}
+              onChange={({ target }) => setTakesPhone(target.checked)}
+            />
+            Phone goes along
+          </label>
         </p>
       </footer>
       {failure && (

@@ -51,21 +51,24 @@
   background: var(--surface);
   box-shadow: var(--restingShadow);
 }
-.world footer ul {
+.world footer :where(ul, p) {
   display: flex;
   gap: 12px;
 }
-.world footer li {
+.world footer :is(li, label) {
   display: flex;
   align-items: center;
   gap: 5px;
 }
-.world kbd {
-  padding: 1px 5px;
-  border-radius: 5px;
-  background: var(--quietTint);
-  font: inherit;
-  font-weight: 600;
+.world label {
+  padding-left: 12px;
+  border-left: 1px solid var(--hairline);
+  cursor: pointer;
+  pointer-events: auto;
+}
+.world input {
+  margin: 0;
+  accent-color: var(--fill);
 }
 
 .failure {

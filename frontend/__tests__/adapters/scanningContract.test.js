@@ -1,5 +1,6 @@
+import { PERMISSION_KINDS } from '@picket/core';
 import { Platform } from 'react-native';
-import { everyPermission, PERMISSION_KINDS } from '../../../dev/standIns/phone';
+import { everyPermission } from '../../../dev/standIns/phone';
 import { DRILL, pass, record, recordBeacons, RIGS, STRANGER } from './rig';
 
 const GATE = { lat: 51.48, lng: 0 };
