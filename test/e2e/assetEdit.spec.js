@@ -1,8 +1,8 @@
 import { beaconNumbered, STOCK_UUID, stockAssets } from '../support/assets.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
+import { card } from '../support/team.js';
 
-const row = (page, name) => page.getByRole('button', { name });
 const storedAssets = async ({ org }) =>
   (await org.assets.orderBy('name').get()).docs.map((each) => each.data());
 
@@ -24,8 +24,8 @@ test('a beacon is on one asset until that asset is deleted', async ({ page, comp
   await field(page, 'Name').fill('Saw');
   await button(page, 'Scan nearby').click();
   await expect(page.getByRole('dialog')).toContainText(/Minor 3.*Minor 1.*Linked to Drill.*Minor 2/);
-  await expect(row(page, 'Minor 1')).toHaveCount(0);
-  await row(page, 'Minor 3').click();
+  await expect(card(page, 'Minor 1')).toHaveCount(0);
+  await card(page, 'Minor 3').click();
   await expect(field(page, 'UUID')).toHaveValue(STOCK_UUID);
 
   await field(page, 'Minor').fill('1');
@@ -37,10 +37,10 @@ test('a beacon is on one asset until that asset is deleted', async ({ page, comp
   await button(page, 'Keep editing').click();
   await button(page, 'Save').click();
 
-  await row(page, 'Drill').click();
+  await card(page, 'Drill').click();
   await button(page, 'Delete asset').click();
   await button(page, 'Delete').click();
-  await row(page, 'Saw').click();
+  await card(page, 'Saw').click();
   await button(page, 'Edit').click();
   await field(page, 'Minor').fill('1');
   await button(page, 'Save').click();
@@ -58,7 +58,7 @@ test('a retry makes no second asset, and an edit undoes no colleague’s', async
   await expect(field(page, 'Name')).toHaveValue('Drill');
   await button(page, 'Save').click();
 
-  await row(page, 'Drill').click();
+  await card(page, 'Drill').click();
   await button(page, 'Edit').click();
   const [{ id }] = await storedAssets(company);
   await company.admin.call('saveAsset', { id, notes: 'From a colleague' });
@@ -79,5 +79,5 @@ test('a retry makes no second asset, and an edit undoes no colleague’s', async
   await button(page, 'Mark missing').click();
   await expect(button(page, 'Mark found')).toBeVisible();
   await button(page, 'Back').click();
-  await expect(row(page, 'Drill')).toContainText('Missing');
+  await expect(card(page, 'Drill')).toContainText('Missing');
 });

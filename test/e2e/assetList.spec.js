@@ -3,9 +3,9 @@ import { beaconNumbered, minutesAgo, seenAfterLeaving, seenIn, stockAssets } fro
 import { button, expect, openAs, openTab, shown, test } from '../support/browser.js';
 import { mailsTo, pushesTo, runSchedule } from '../support/inbox.js';
 import { phoneIn } from '../support/phone.js';
+import { card, signOut } from '../support/team.js';
 import { createYards, east } from '../support/tracking.js';
 
-const row = (page, name) => page.getByRole('button', { name });
 const rows = (page) => page.getByRole('button', { name: /On site|Off site|Unknown/ });
 const tick = (page, name) => page.getByRole('checkbox', { name }).click();
 const offlineBar = (page) => page.getByText(/^Offline – last synced \d\d:\d\d/);
@@ -13,7 +13,7 @@ const storedOnPhone = (page) => page.evaluate(() => JSON.stringify(localStorage)
 const expectRows = (page, names) => expect(rows(page)).toHaveText(names.map((name) => new RegExp(name)));
 
 async function choose(page, picker, name) {
-  await row(page, `${picker}:`).click();
+  await card(page, `${picker}:`).click();
   await page.getByRole('radio', { name }).click();
 }
 
@@ -56,12 +56,12 @@ test('Acceptance check 5: staff see and hear of only the assets with their tag',
   expect(await mailsTo(staff.email)).toMatchObject([{ subject: expect.stringContaining('Drill') }]);
   await expectRows(page, ['Drill.*Off site.*Left A']);
 
-  await row(page, 'Drill').click();
+  await card(page, 'Drill').click();
   await expect(shown(page, 'Outside')).toBeVisible();
-  await expect(row(page, 'Left A')).toBeVisible();
-  await expect(row(page, /Edit|Delete|Mark missing/)).toHaveCount(0);
+  await expect(card(page, 'Left A')).toBeVisible();
+  await expect(card(page, /Edit|Delete|Mark missing/)).toHaveCount(0);
   await openTab(page, 'Alerts');
-  await expect(row(page, 'Drill').first()).toBeVisible();
+  await expect(card(page, 'Drill').first()).toBeVisible();
   await expect(page.getByText('Laptop')).toHaveCount(0);
 });
 
@@ -75,8 +75,8 @@ test('Acceptance check 9: a beacon unheard for 31 minutes is Unknown, with no al
   await runSchedule('markStaleAssets');
 
   await openAs(page, yards.admin);
-  await row(page, 'Drill').click();
-  await expect(shown(page, 'Nobody has scanned A since')).toBeVisible();
+  await card(page, 'Drill').click();
+  await expect(shown(page, 'Nobody has scanned there since')).toBeVisible();
   await expect(shown(page, 'Unknown')).toBeVisible();
   await expect(page.getByRole('img', { name: '−65 dBm' })).toBeVisible();
   expect((await drill.read()).status).toBe('unknown');
@@ -113,7 +113,7 @@ test('the list is searched, filtered, sorted and changed many at a time', async 
 
   await choose(page, 'Site', /^A$/);
   await button(page, 'More').click();
-  await row(page, 'Select assets').click();
+  await card(page, 'Select assets').click();
   await button(page, 'Select all').click();
   await button(page, 'Change tags').click();
   await tick(page, 'Van');
@@ -122,7 +122,7 @@ test('the list is searched, filtered, sorted and changed many at a time', async 
   await choose(page, 'Tag', 'Van');
   await expectRows(page, ['Drill 2.*Van', 'Drill 10.*Van']);
 
-  await row(page, 'Drill 2').hover();
+  await card(page, 'Drill 2').hover();
   await page.mouse.down();
   await expect(shown(page, '1 selected')).toBeVisible();
   await page.mouse.up();
@@ -152,9 +152,7 @@ test('the list opens with no network, catches up by itself, and leaves at sign-o
   await expectRows(page, ['Drill', 'Saw']);
   await expect(offlineBar(page)).toHaveCount(0);
 
-  await openTab(page, 'Settings');
-  await button(page, 'Sign out').click();
-  await button(page.getByRole('dialog'), 'Sign out').click();
+  await signOut(page);
   await expect.poll(() => storedOnPhone(page)).not.toContain('Drill');
 });
 
@@ -177,7 +175,7 @@ test('a change of tags or role applies without a restart, from no tags to more t
   await expectRows(page, ['Drill', 'Laptop']);
   await member.update({ role: 'manager' });
   await expectRows(page, ['Drill', 'Laptop', 'Safe']);
-  await row(page, 'Safe').click();
+  await card(page, 'Safe').click();
 
   await member.update({ role: 'staff', tagIds: ['tag34'] });
   await button(page, 'Go back').click();

@@ -111,6 +111,16 @@ describe('saveAsset', () => {
     expect(await links()).toEqual({ [keyNumbered(1)]: won.value });
   });
 
+  test('onlyIfUnlinked never replaces a beacon, and can be retried', async () => {
+    const id = await save({ name: 'Clamp' });
+    const link = (minor) => save({ id, ...beaconNumbered(minor), onlyIfUnlinked: true });
+    await link(1);
+    await link(1);
+    await expect(link(2)).rejects.toThrow('Someone has just linked another beacon');
+    expect(await links()).toEqual({ [keyNumbered(1)]: id });
+    expect(await stored(id)).not.toHaveProperty('onlyIfUnlinked');
+  });
+
   test('another organization may use the same beacon', async () => {
     await stockAssets(await createCompany(backend), [{ name: 'Theirs', ...beaconNumbered(1) }]);
     const id = await save({ name: 'Ours', ...beaconNumbered(1) });

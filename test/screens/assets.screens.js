@@ -12,10 +12,10 @@ import {
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { capture } from '../support/screens.js';
+import { card } from '../support/team.js';
 import { enrolPhone } from '../support/tracking.js';
 
 const LONG_NAME = 'Concrete saw with the long diamond blade, water kit and folding transport cart';
-const row = (page, name) => page.getByRole('button', { name });
 
 async function stockCompany(company) {
   const { call } = company.admin;
@@ -69,7 +69,7 @@ test('the asset list', async ({ page, company }) => {
 
   await stockCompany(company);
   await sendOnErrands(company);
-  await expect(row(page, 'Angle grinder')).toContainText('Off site');
+  await expect(card(page, 'Angle grinder')).toContainText('Off site');
   await capture(page, 'assets-full');
 
   await page.getByRole('checkbox', { name: 'Unknown,' }).click();
@@ -80,7 +80,7 @@ test('the asset list', async ({ page, company }) => {
 
   await button(page, 'More').click();
   await capture(page, 'assets-menu');
-  await row(page, 'Select assets').click();
+  await card(page, 'Select assets').click();
   await page.getByRole('checkbox', { name: 'Angle grinder' }).click();
   await capture(page, 'assets-selecting');
   await button(page, 'Change tags').click();
@@ -92,9 +92,10 @@ test('the asset list', async ({ page, company }) => {
   await phoneIn(page).setState({ airplane: true });
   await expect(page.getByText(/^Offline – last synced/)).toBeVisible();
   await capture(page, 'assets-offline');
-  await row(page, 'Breaker').click();
-  await shown(page, "Couldn't load movements").scrollIntoViewIfNeeded();
+  await card(page, 'Breaker').click();
   await capture(page, 'asset-offline');
+  await shown(page, "Couldn't load movements").evaluate((text) => text.scrollIntoView());
+  await capture(page, 'asset-failed');
 
   await page.addInitScript(() => {
     for (const key of Object.keys(localStorage)) if (key.includes(':assets:')) localStorage.removeItem(key);
@@ -116,7 +117,7 @@ test('an asset', async ({ page, company }) => {
   await stockCompany(company);
   await sendOnErrands(company);
   await openAs(page, company.admin);
-  await row(page, 'Angle grinder').click();
+  await card(page, 'Angle grinder').click();
   await expect(button(page, 'Show the last 7 sightings')).toBeVisible();
   await capture(page, 'asset-detail');
   await shown(page, 'Movements').evaluate((heading) => heading.scrollIntoView());
@@ -124,6 +125,12 @@ test('an asset', async ({ page, company }) => {
   await button(page, 'Delete asset').click();
   await capture(page, 'asset-delete');
   await button(page, 'Cancel').click();
+
+  await button(page, 'Back').click();
+  await page.route('**/listSightings', () => {}, { times: 1 });
+  await card(page, 'Laser level').click();
+  await page.getByRole('progressbar', { name: 'Loading sightings' }).scrollIntoViewIfNeeded();
+  await capture(page, 'asset-loading');
 
   const states = {
     'Core drill': 'missing',
@@ -133,14 +140,14 @@ test('an asset', async ({ page, company }) => {
   };
   for (const [name, state] of Object.entries(states)) {
     await button(page, 'Back').click();
-    await row(page, name).click();
+    await card(page, name).click();
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(page, `asset-${state}`);
   }
 
   const [ladder] = (await company.org.assets.where('name', '==', 'Ladder').get()).docs;
   await company.admin.call('deleteAssets', { assetIds: [ladder.id] });
-  await expect(shown(page, 'This asset is gone')).toBeVisible();
+  await expect(shown(page, 'No longer in your list')).toBeVisible();
   await capture(page, 'asset-gone');
 });
 
@@ -171,7 +178,7 @@ test('the asset form', async ({ page, company }) => {
   await capture(page, 'scan-nearby-full');
   await phone.setState({ bluetooth: false });
   await capture(page, 'scan-nearby-bluetooth-off');
-  await row(page, 'Minor 40').click();
+  await card(page, 'Minor 40').click();
 
   await field(page, 'Name').fill('Impact driver');
   await page.getByRole('checkbox', { name: 'Power tools' }).click();

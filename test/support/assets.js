@@ -1,5 +1,5 @@
 import '../../dev/localEnvironment.js';
-import { chunk, LIMITS, MINUTE_MS } from '@picket/core';
+import { chunk, LIMITS, MINUTE_MS, offsetBy } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stageBeaconLinks } from '../../backend/src/db/beaconIndex.js';
 import { stageAsset } from '../../backend/src/services/assets.js';
@@ -23,7 +23,7 @@ export function seenIn({ id, center }, minutes = 0) {
 }
 
 export const seenAfterLeaving = (site, minutes) => ({
-  ...seenIn(site, minutes),
+  ...seenIn({ ...site, center: offsetBy(site.center, { eastM: 0, northM: 160 }) }, minutes),
   status: 'off_site',
   currentSiteId: null,
 });

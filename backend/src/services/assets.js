@@ -37,7 +37,7 @@ async function requireFreeBeacon({ org }, transaction, key) {
 }
 
 /** A draft that already exists is an earlier try whose answer was lost, so it is updated. */
-export async function saveAsset(ctx, { id, draftId, ...fields }) {
+export async function saveAsset(ctx, { id, draftId, onlyIfUnlinked, ...fields }) {
   const { db, org } = ctx;
   const ref = org.assets.doc(id ?? draftId ?? org.assets.doc().id);
   const edits = fields.beaconUuid === null ? { ...NO_BEACON, ...fields } : fields;
@@ -53,7 +53,11 @@ export async function saveAsset(ctx, { id, draftId, ...fields }) {
     if (lacking) throw invalid(lacking.message, { field: lacking.field });
     if (edits.tagIds) await requireTags(ctx, edits.tagIds, transaction);
     const key = beaconKeyOf(after);
-    if (key && key !== beaconKeyOf(before)) await requireFreeBeacon(ctx, transaction, key);
+    if (key && key !== beaconKeyOf(before)) {
+      if (onlyIfUnlinked && before.beaconUuid)
+        throw conflict('Someone has just linked another beacon to this asset');
+      await requireFreeBeacon(ctx, transaction, key);
+    }
 
     stageBeaconLinks(transaction, org, stageAsset(ctx, transaction, { id: ref.id, stored, edits }));
     const wasRetagged = stored && !sameTags(before.tagIds, after.tagIds);

@@ -50,7 +50,7 @@ export const assetSchema = z.object(assetFields).superRefine((asset, context) =>
 });
 
 export const saveAssetSchema = z
-  .object({ id: idField, draftId: idField, ...assetFields })
+  .object({ id: idField, draftId: idField, onlyIfUnlinked: z.boolean('Send true or false'), ...assetFields })
   .partial()
   .refine(({ id, name }) => id !== undefined || name !== undefined, {
     path: ['name'],

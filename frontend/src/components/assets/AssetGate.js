@@ -11,8 +11,8 @@ function Absence({ onBack }) {
     <BlankSlate
       icon="cube-outline"
       tone="quiet"
-      title="This asset is gone"
-      message="It was deleted, or it no longer shares a tag with you."
+      title="No longer in your list"
+      message="This asset was deleted, or no longer shares a tag with you."
       action={{ label: 'Go back', kind: 'tinted', onPress: onBack }}
     />
   );

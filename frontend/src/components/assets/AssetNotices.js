@@ -10,15 +10,15 @@ function silenceNotice({ silence, site }, now) {
     return {
       tone: 'warn',
       icon: 'volume-mute',
-      title: 'Others were heard, and this one was not',
+      title: 'Others were heard, not this one',
       message: `A phone heard other assets at ${site.name} ${elapsedSince(site.lastReportAt, now)}. This one may be out of range, gone, or have a flat battery.`,
     };
   }
   return {
     tone: 'quiet',
     icon: 'moon',
-    title: `Nobody has scanned ${site.name} since`,
-    message: 'It may well still be there. Its status returns when a phone next comes near it.',
+    title: 'Nobody has scanned there since',
+    message: `No phone has reported from ${site.name} since this was last seen, so it may well still be there.`,
   };
 }
 
@@ -47,7 +47,7 @@ export default function AssetNotices({ asset }) {
         <Banner
           icon="unlink"
           title="No beacon yet"
-          message="Link one so that phones can follow it."
+          message="Phones can’t follow it without one."
           action={canManage && linkBeacon}
         />
       )}

@@ -68,7 +68,7 @@ export default function ScanNearbySheet({ assetId, typedUuid, onPick, onClose })
         ) : (
           <>
             <Stack row justify="space-between">
-              <Words variant="label">{listening ? `${secondsLeft} s left` : 'Strongest first'}</Words>
+              <Words variant="label">{listening ? `${secondsLeft} s left` : 'Scan finished'}</Words>
               <Words variant="small" tone="muted">{`${countOf(beacons.length, 'beacon')} heard`}</Words>
             </Stack>
             <ProgressBar label="Scan" done={SCAN_SECONDS - secondsLeft} total={SCAN_SECONDS} />

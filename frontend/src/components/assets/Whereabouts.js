@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { Words } from '../ui';
 
@@ -7,21 +7,19 @@ const SILENCES = {
   unscanned: { tone: 'muted', text: 'Nobody has scanned there since' },
 };
 
-/** Where an asset is and when it was seen, and why it is silent if it is. A long site name gives way first. */
+/** Where an asset is and when it was seen, and why it is silent if it is. */
 export default function Whereabouts({ asset }) {
   const { place, seen, silence } = useWhereabouts(asset);
+  // After "Left North Yard", a bare time would read as the time that it left.
+  const time = asset.currentSiteId ? seen : `seen ${seen}`;
   return (
     <View>
-      <View style={styles.line}>
-        <Words variant="small" tone="soft" numberOfLines={1} style={styles.place}>
+      <Words variant="small" tone="muted">
+        <Words variant="small" tone="soft">
           {place}
         </Words>
-        {seen && (
-          <Words variant="small" tone="muted" style={styles.seen}>
-            {asset.currentSiteId ? ` · ${seen}` : ` · seen ${seen}`}
-          </Words>
-        )}
-      </View>
+        {seen && ` · ${time}`}
+      </Words>
       {silence && (
         <Words variant="small" tone={SILENCES[silence].tone}>
           {SILENCES[silence].text}
@@ -30,9 +28,3 @@ export default function Whereabouts({ asset }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  place: { flexShrink: 1 },
-  seen: { flexShrink: 0 },
-});
