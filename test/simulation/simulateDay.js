@@ -54,9 +54,11 @@ async function runDay(senders, { seed, ...size }, onRound) {
     seen.rejected.push(...rejected);
     for (const { id, seenAt } of batch) if (roundAt(seenAt) === roundAt(backend.now)) seen.promptIds.add(id);
   }
-  const phones = await Promise.all(
-    company.members.map((member, number) => startPhone({ ...company, member, number, onAnswer })),
-  );
+  const phones = [];
+  // In turn, because the emulator locks a whole collection for the query that finds a push token's holder.
+  for (const [number, member] of company.members.entries()) {
+    phones.push(await startPhone({ ...company, member, number, onAnswer }));
+  }
 
   for (let round = 0; round < size.rounds + CLOSING_ROUNDS; round += 1) {
     for (const [server, [from, to]] of Object.entries(OUTAGES)) {
