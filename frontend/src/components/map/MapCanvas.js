@@ -1,5 +1,6 @@
 import { cameraFitting, SECOND_MS } from '@picket/core';
 import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { useAdapters } from '../../context/RuntimeContext';
@@ -60,7 +61,8 @@ export default function MapCanvas({
   const styles = useStyles();
   const colors = useColors();
   const { survivesCovering } = useAdapters().map;
-  const isMounted = (useIsFocused() || survivesCovering) && map.available && map.view;
+  const isFocused = useIsFocused();
+  const isMounted = (isFocused || survivesCovering) && map.available && map.view;
   const failed = map.phase === 'failed';
 
   function measure({ nativeEvent }) {
@@ -85,6 +87,7 @@ export default function MapCanvas({
           />
         )}
       </View>
+      {satellite && isFocused && <StatusBar style="light" />}
       {map.phase === 'loading' && (
         <ActivityIndicator
           aria-label="Loading the map"
