@@ -1,7 +1,8 @@
 import { ports } from '../../dev/localEnvironment.js';
 import { HOST, PROJECT_ID } from '../../dev/ports.js';
 
-async function post(url, body, headers) {
+/** Posts JSON. An answer that holds an error throws it. */
+export async function post(url, body, headers) {
   const response = await fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...headers },
@@ -21,9 +22,10 @@ export async function callFunction(name, data = {}, idToken) {
   ).result;
 }
 
-export async function idTokenFor({ email, password }) {
-  const url = `http://${HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword?key=local`;
-  return (await post(url, { email, password, returnSecureToken: true })).idToken;
+export async function idTokenFor({ email, password }, targetProjectId = PROJECT_ID) {
+  const url = `http://${HOST}:${ports.auth}/identitytoolkit.googleapis.com/v1/accounts:signInWithPassword`;
+  const login = { email, password, targetProjectId, returnSecureToken: true };
+  return (await post(url, login, { authorization: 'Bearer owner' })).idToken;
 }
 
 /** The Auth emulator keeps the links that it would have mailed. */
