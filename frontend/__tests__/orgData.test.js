@@ -185,3 +185,13 @@ test('a phone in a pocket stops listening, and catches up when it is taken out',
   expect(server.listening()).toEqual(['assets', 'sites', 'tags']);
   expect(assets()).toMatchObject({ syncing: true, offline: false, syncedAt: START });
 });
+
+test('hours spent suspended do not count as being in step', async () => {
+  const { assets } = await launchAndSync();
+  phone.setState({ foreground: false });
+  server.send({ assets: [DRILL] });
+  jest.setSystemTime(START + HOUR_MS);
+  phone.setState({ airplane: true, foreground: true });
+  await pass();
+  expect(assets()).toMatchObject({ offline: true, syncedAt: START });
+});

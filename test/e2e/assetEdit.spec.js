@@ -6,13 +6,14 @@ import { card } from '../support/team.js';
 const storedAssets = async ({ org }) =>
   (await org.assets.orderBy('name').get()).docs.map((each) => each.data());
 
-/** The server stores the next save, and its answer never arrives. */
-function loseNextAnswer(page) {
+/** The server carries out the next call, and its answer never arrives. */
+function loseNextAnswer(page, name, meanwhile) {
   async function lose(route) {
     await route.fetch();
+    await meanwhile?.();
     await route.abort();
   }
-  return page.route('**/saveAsset', lose, { times: 1 });
+  return page.route(`**/${name}`, lose, { times: 1 });
 }
 
 test('a beacon is on one asset until that asset is deleted', async ({ page, company }) => {
@@ -39,6 +40,7 @@ test('a beacon is on one asset until that asset is deleted', async ({ page, comp
 
   await card(page, 'Drill').click();
   await button(page, 'Delete asset').click();
+  await loseNextAnswer(page, 'deleteAssets', () => expect(page.getByText('1 asset')).toBeAttached());
   await button(page, 'Delete').click();
   await card(page, 'Saw').click();
   await button(page, 'Edit').click();
@@ -52,7 +54,7 @@ test('a retry makes no second asset, and an edit undoes no colleague’s', async
   await openAs(page, company.admin);
   await button(page, 'Add asset').click();
   await field(page, 'Name').fill('Drill');
-  await loseNextAnswer(page);
+  await loseNextAnswer(page, 'saveAsset');
   await button(page, 'Save').click();
   await expect(shown(page, "Couldn't save, retry")).toBeVisible();
   await expect(field(page, 'Name')).toHaveValue('Drill');
@@ -63,7 +65,7 @@ test('a retry makes no second asset, and an edit undoes no colleague’s', async
   const [{ id }] = await storedAssets(company);
   await company.admin.call('saveAsset', { id, notes: 'From a colleague' });
   await field(page, 'Name').fill('Wrong name');
-  await loseNextAnswer(page);
+  await loseNextAnswer(page, 'saveAsset');
   await button(page, 'Save').click();
   await expect(shown(page, "Couldn't save, retry")).toBeVisible();
   await field(page, 'Name').fill('Drill');

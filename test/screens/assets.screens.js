@@ -128,8 +128,10 @@ test('an asset', async ({ page, company }) => {
 
   await button(page, 'Back').click();
   await page.route('**/listSightings', () => {}, { times: 1 });
-  await card(page, 'Laser level').click();
-  await page.getByRole('progressbar', { name: 'Loading sightings' }).scrollIntoViewIfNeeded();
+  await card(page, 'Breaker').click();
+  await page
+    .getByRole('progressbar', { name: 'Loading sightings' })
+    .evaluate((spinner) => spinner.scrollIntoView());
   await capture(page, 'asset-loading');
 
   const states = {

@@ -7,8 +7,7 @@ const SELECTION_TIMEOUT_MS = 30 * SECOND_MS;
 
 async function callForEach(firebase, name, assetIds, fields) {
   for (const ids of chunk(assetIds, LIMITS.recordsPerCall)) {
-    const patience = ids.length > 1 ? { timeoutMs: SELECTION_TIMEOUT_MS } : {};
-    await callFunction(firebase, name, { assetIds: ids, ...fields }, patience);
+    await callFunction(firebase, name, { assetIds: ids, ...fields }, { timeoutMs: SELECTION_TIMEOUT_MS });
   }
 }
 

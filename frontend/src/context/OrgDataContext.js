@@ -15,6 +15,9 @@ export const useAssets = (select) => useStore(use(OrgDataContext).assets, select
 export const useSites = (select) => useStore(use(OrgDataContext).sites, select);
 export const useTags = (select) => useStore(use(OrgDataContext).tags, select);
 
+/** A function that gives the assets as they are when it is called, for handlers that outlive a render. */
+export const useLatestAssets = () => use(OrgDataContext).assets.getState;
+
 export function OrgDataProvider({ children }) {
   const firebase = useFirebase();
   const adapters = useAdapters();

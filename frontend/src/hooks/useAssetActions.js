@@ -1,6 +1,7 @@
 import { countOf } from '@picket/core';
 import { deleteAssets, markMissing } from '../api/assets';
 import { useAnnounce, useConfirm } from '../context/FeedbackContext';
+import { useLatestAssets } from '../context/OrgDataContext';
 import { useAction } from './useAction';
 
 const idsOf = (assets) => assets.map(({ id }) => id);
@@ -9,6 +10,7 @@ const naming = (assets) => (assets.length === 1 ? `“${assets[0].name}”` : co
 /** `run(assets)` asks, then deletes them. */
 export function useDeleteAssets(onDeleted) {
   const confirm = useConfirm();
+  const latestAssets = useLatestAssets();
   const announce = useAnnounce();
   return useAction(async (firebase, assets) => {
     const message =
@@ -17,7 +19,10 @@ export function useDeleteAssets(onDeleted) {
         : 'Their history goes too, and their beacons are unlinked. This cannot be undone.';
     const title = `Delete ${naming(assets)}?`;
     if (!(await confirm({ title, message, confirmLabel: 'Delete', destructive: true }))) return;
-    await deleteAssets(firebase, idsOf(assets));
+    await deleteAssets(firebase, idsOf(assets)).catch((error) => {
+      // When the live list has already lost them, only the answer went astray.
+      if (error.refused || assets.some(({ id }) => latestAssets().byId.has(id))) throw error;
+    });
     announce(`Deleted ${naming(assets)}`);
     onDeleted();
   }, "Couldn't delete, retry");

@@ -30,6 +30,8 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
   const timers = { offline: createTimer(), retry: createTimer(), store: createTimer() };
   let member = null;
   let stopListener = null;
+  let isPutAway = false;
+  // While in step with the server, the list is right as of now, however long ago it last changed.
   let inStep = false;
   let syncedAt = null;
   let storedAt = -Infinity;
@@ -74,7 +76,7 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
       return;
     }
     timers.offline.cancel();
-    inStep = true;
+    inStep = !isPutAway;
     syncedAt = Date.now();
     const contents = withRecords(store.getState(), items);
     publish({ ...contents, phase: 'ready', syncing: false, offline: false, error: null });
@@ -122,6 +124,7 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
   /** Waits for a fresh answer from the server, listening again if the listener has ended. */
   function resume() {
     const { offline } = store.getState();
+    isPutAway = false;
     loseStep();
     publish(syncedAt === null ? { phase: 'loading', syncing: true } : { syncing: true });
     // On a network that leads nowhere a listener can stay silent. A first download may take as long as it needs.
@@ -147,6 +150,7 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
 
     /** The system may suspend or end the app from here on, without a word to the listener. */
     putAway() {
+      isPutAway = true;
       loseStep();
       storeNow();
     },

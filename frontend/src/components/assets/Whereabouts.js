@@ -7,6 +7,8 @@ const SILENCES = {
   unscanned: { tone: 'muted', text: 'Nobody has scanned there since' },
 };
 
+const unbroken = (words) => words.replaceAll(' ', '\u00a0');
+
 /** Where an asset is and when it was seen, and why it is silent if it is. */
 export default function Whereabouts({ asset }) {
   const { place, seen, silence } = useWhereabouts(asset);
@@ -18,7 +20,7 @@ export default function Whereabouts({ asset }) {
         <Words variant="small" tone="soft">
           {place}
         </Words>
-        {seen && ` · ${time}`}
+        {seen && ` · ${unbroken(time)}`}
       </Words>
       {silence && (
         <Words variant="small" tone={SILENCES[silence].tone}>
