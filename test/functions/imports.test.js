@@ -115,6 +115,17 @@ test('a change keeps what tracking knows, and moves the asset’s alerts to its 
   expect(await yards.alerts()).toMatchObject([{ type: 'left', tagIds }]);
 });
 
+test('an asset that is deleted and imported again has none of its old sightings', async () => {
+  const yards = await createYards();
+  const tool = await yards.addAsset();
+  await tool.see(0, minute(0));
+  expect(await tool.history()).toHaveLength(1);
+
+  await yards.admin.call('deleteAssets', { assetIds: [tool.id] });
+  await send(yards, [added(tool.id, { name: 'Ladder' })]);
+  expect(await tool.history()).toEqual([]);
+});
+
 test.each([
   [
     'too many rows',
