@@ -10,6 +10,8 @@ const REASONS = {
     'Picket records where equipment was heard. Your position is sent only when a company beacon is near.',
   backgroundLocation:
     'Picket keeps listening for equipment while your phone is in your pocket. Your position is sent only when a company beacon is near.',
+  // expo-location holds motion code, and the App Store refuses a build that gives no reason for it.
+  motion: 'Picket does not ask for or read your motion and fitness activity.',
 };
 
 const UNUSED_ANDROID_PERMISSIONS = ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW'];
@@ -33,7 +35,7 @@ function pluginsFor({ forStore, mapsKeys }) {
         locationWhenInUsePermission: REASONS.location,
         locationAlwaysAndWhenInUsePermission: REASONS.backgroundLocation,
         locationAlwaysPermission: REASONS.backgroundLocation,
-        motionUsagePermission: false,
+        motionUsagePermission: REASONS.motion,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,

@@ -64,6 +64,14 @@ async function signedInPhone(preset) {
   return { phone, adapters, scanner, state: scanner.store.getState };
 }
 
+/** The same phone after the system has ended the app, ready for a new scanner. */
+async function relaunched(before) {
+  await pass();
+  jest.clearAllTimers();
+  const phone = createPhone(before.phone.getState());
+  return { phone, adapters: { ...createStandIns(phone), storage: before.adapters.storage } };
+}
+
 describe('with the app open', () => {
   test('each scan gives one sighting per company beacon, every 10 s', async () => {
     await signedInPhone({ beacons: [DRILL, SAW, STRANGER] });
@@ -235,6 +243,30 @@ describe('in the background', () => {
     expect([uploads(), phone.getState().pace]).toEqual([[], 'resting']);
     await pass(3 * MINUTE_MS);
     expect(uploadedMinors()).toContainEqual([1]);
+  });
+
+  test('a launch that cannot read its storage stays on duty, and scans once it can', async () => {
+    const { phone, adapters } = await relaunched(await signedInPhone({ foreground: false }));
+    const locked = new Error('Not yet unlocked');
+    const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+    const reading = jest.spyOn(adapters.storage, 'getItem').mockRejectedValue(locked);
+    createScanner({ firebase: {}, adapters });
+    await expect(phone.wake()).rejects.toBe(locked);
+    expect(phone.getState().pace).toBe('moving');
+
+    [logged, reading].forEach((spy) => spy.mockRestore());
+    await Promise.all([phone.wake(), pass(15 * SECOND_MS)]);
+    expect(uploadedMinors()).toEqual([[1]]);
+  });
+
+  test('a pause holds through a launch that cannot look at the phone', async () => {
+    const first = await signedInPhone({ foreground: false });
+    first.scanner.pauseUntil(nextMorning(Date.now()));
+    const { phone, adapters } = await relaunched(first);
+    jest.spyOn(adapters.radio, 'state').mockRejectedValue(new Error('No answer'));
+    createScanner({ firebase: {}, adapters });
+    await Promise.all([phone.wake(), pass(MINUTE_MS)]);
+    expect(uploads()).toEqual([]);
   });
 
   test('a pause after midnight ends the same morning', () => {

@@ -73,6 +73,13 @@ describe('Android', () => {
     });
   });
 
+  test("removes the Bluetooth library's second request for location, which Google Play refuses", () => {
+    expect(byName(manifest['uses-permission-sdk-23'])).toMatchObject({
+      ACCESS_COARSE_LOCATION: { 'tools:node': 'remove' },
+      ACCESS_FINE_LOCATION: { 'tools:node': 'remove' },
+    });
+  });
+
   test('filters the scan for iBeacons, so that it runs with the screen off', async () => {
     const source = join(
       ROOT,
@@ -103,9 +110,10 @@ describe('Android', () => {
 });
 
 describe('iOS', () => {
-  test('gives our own reason for location and Bluetooth', () => {
+  test('gives our own words for every reason that the App Store requires', () => {
     expect(info).toMatchObject({
       NSBluetoothAlwaysUsageDescription: expect.stringContaining('beacons'),
+      NSMotionUsageDescription: expect.stringContaining('does not ask'),
       NSLocationWhenInUseUsageDescription: expect.stringContaining('only when a company beacon is near'),
       NSLocationAlwaysAndWhenInUseUsageDescription: expect.stringContaining(
         'only when a company beacon is near',

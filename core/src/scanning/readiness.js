@@ -24,8 +24,8 @@ export function hindrancesOf(phone, now) {
 }
 
 /**
- * False for what stops only background scanning. That needs notifications too, so that a phone never uses
- * its position from a pocket without being able to say so.
+ * False for what stops only background scanning. That needs notifications too, so that a phone never reports
+ * from a pocket without being able to say so.
  */
 export const stopsScanning = (hindrance) =>
   !['background_denied', 'notifications_denied'].includes(hindrance);

@@ -16,8 +16,9 @@ function travelM(fixes, index, at) {
   const fix = fixes[index];
   const side = at > fix.at ? 1 : -1;
   const neighbour = fixes[index + side] ?? fixes[index - side];
-  if (!neighbour || neighbour.at === fix.at) return 0;
-  const speed = distanceM(fix, neighbour) / Math.abs(neighbour.at - fix.at);
+  const apartMs = neighbour ? Math.abs(neighbour.at - fix.at) : 0;
+  // A background run may have a single fix, and then only the receiver knows that the phone is in a moving van.
+  const speed = Math.max(apartMs && distanceM(fix, neighbour) / apartMs, (fix.speedMps ?? 0) / SECOND_MS);
   return Math.round(Math.min(speed, TOP_SPEED_M_PER_MS) * Math.abs(at - fix.at));
 }
 

@@ -55,18 +55,6 @@ test('the radio and the GPS rest when the last listener leaves, even at once', a
   expect([bluetooth.scanning, watchIds.size]).toEqual([false, 0]);
 });
 
-test('background updates never pause, and the service comes back with the app', async () => {
-  const { phone, background } = realRig({ foreground: false });
-  background.define(async () => {});
-  await background.start({ pace: 'resting' });
-  phone.setState({ foreground: true });
-  expect(taskOfType('location').options).toMatchObject({
-    distanceInterval: 0,
-    pausesUpdatesAutomatically: false,
-    foregroundService: { notificationTitle: expect.any(String) },
-  });
-});
-
 test('the catch-up runs every 15 minutes at most, and ends only when its scan has', async () => {
   const { background } = realRig();
   const steps = [];

@@ -13,6 +13,7 @@ const CATCH_UP_TASK = 'picket-catch-up-scan';
 
 const CATCH_UP_MINUTES = 15;
 const INTERVAL_MS = { moving: 15 * SECOND_MS, resting: MINUTE_MS };
+const LONGEST_SILENCE_MS = 2 * MINUTE_MS;
 
 const FOREGROUND_SERVICE = {
   notificationTitle: 'Picket is listening for equipment',
@@ -20,50 +21,56 @@ const FOREGROUND_SERVICE = {
   notificationColor: palettes.light.fill,
 };
 
-function updateOptions(pace) {
-  // iOS has no time interval, so only a lower accuracy rests its GPS.
-  const coarse = pace === 'resting' && Platform.OS === 'ios';
-  return {
-    accuracy: coarse ? Location.Accuracy.Balanced : Location.Accuracy.High,
+const UPDATE_OPTIONS = {
+  android: (pace) => ({
+    accuracy: Location.Accuracy.High,
+    timeInterval: INTERVAL_MS[pace],
     distanceInterval: 0,
-    pausesUpdatesAutomatically: false,
-    [Platform.OS === 'ios' ? 'deferredUpdatesInterval' : 'timeInterval']: INTERVAL_MS[pace],
     // Android refuses this option from the background. Without it, a running service stays and the pace changes.
     ...(lifecycle.isForeground() && { foregroundService: FOREGROUND_SERVICE }),
-  };
-}
+  }),
+  // No distance: since 16.4, iOS may suspend an app whose updates have a distance filter.
+  ios: (pace) => ({
+    // There is no time interval, so only a lower accuracy rests the GPS.
+    accuracy: pace === 'resting' ? Location.Accuracy.Balanced : Location.Accuracy.High,
+    deferredUpdatesInterval: INTERVAL_MS[pace],
+    pausesUpdatesAutomatically: false,
+  }),
+};
 
 export function createBackground() {
-  let stopFollowingLifecycle = () => {};
-  const startUpdates = (pace) => Location.startLocationUpdatesAsync(LOCATION_TASK, updateOptions(pace));
+  let silenceTimer;
 
   return {
     define(run) {
+      function runWith(fixes) {
+        clearTimeout(silenceTimer);
+        // An iPhone that lies still may be given no fix at all, but its timers go on.
+        if (Platform.OS === 'ios')
+          silenceTimer = setTimeout(() => runWith([]).catch(console.error), LONGEST_SILENCE_MS);
+        return run({ fixes });
+      }
+
       TaskManager.defineTask(LOCATION_TASK, async ({ data, error }) => {
         if (error) throw new Error(error.message);
-        await run({ fixes: data.locations.map(toFix) });
+        await runWith(data.locations.map(toFix));
       });
       TaskManager.defineTask(CATCH_UP_TASK, async () => {
-        await run({ fixes: [] });
+        await runWith([]);
         return BackgroundTask.BackgroundTaskResult.Success;
       });
     },
 
     async start({ pace }) {
-      stopFollowingLifecycle();
-      // Every return to the app is a chance to bring back a service that Android has ended.
-      stopFollowingLifecycle = lifecycle.subscribe(
-        (foreground) => foreground && startUpdates(pace).catch(console.error),
-      );
+      await Location.startLocationUpdatesAsync(LOCATION_TASK, UPDATE_OPTIONS[Platform.OS](pace));
       await BackgroundTask.registerTaskAsync(CATCH_UP_TASK, { minimumInterval: CATCH_UP_MINUTES });
-      await startUpdates(pace);
     },
 
     async stop() {
-      stopFollowingLifecycle();
-      await BackgroundTask.unregisterTaskAsync(CATCH_UP_TASK);
       if (await TaskManager.isTaskRegisteredAsync(LOCATION_TASK))
         await Location.stopLocationUpdatesAsync(LOCATION_TASK);
+      clearTimeout(silenceTimer);
+      await BackgroundTask.unregisterTaskAsync(CATCH_UP_TASK);
     },
   };
 }

@@ -4,7 +4,8 @@ import { follow } from '../utils/follow';
 // Android cannot start the service from the background, so it rests through what may pass unattended.
 const PASSING_HINDRANCES = ['paused', 'bluetooth_off'];
 
-function wantedPace({ hindrances, motion }) {
+function wantedPace({ hindrances, motion, permissions }) {
+  if (!permissions) return null;
   if (hindrances.length === 0) return motion?.pace ?? 'moving';
   return hindrances.every((hindrance) => PASSING_HINDRANCES.includes(hindrance)) ? 'resting' : null;
 }

@@ -97,11 +97,12 @@ export async function startDuty(runtime, enrolment, onSightings) {
     /** What there may be to tell the server, most urgent first. */
     errands: [() => enrolment.upload(onAnswer), checkIn, savePushToken],
 
-    async scanInBackground(fixes, lengthMs) {
-      const { foreground, hindrances } = store.getState();
-      if (hindrances.length > 0) return;
+    async scanInBackground(fixes) {
+      const { foreground, hindrances, permissions } = store.getState();
+      // Until the permissions have been read, nothing has been judged, not even a pause.
+      if (foreground || !permissions || hindrances.length > 0) return;
       fixes.forEach(loop.addFix);
-      if (!foreground) await loop.scanOnce(lengthMs);
+      await loop.scanOnce();
     },
 
     async end() {

@@ -1,4 +1,4 @@
-import { SCAN_WINDOW_MS, SECOND_MS } from '@picket/core';
+import { SECOND_MS } from '@picket/core';
 import pLimit from 'p-limit';
 import { endSession } from '../api/session';
 import { follow } from '../utils/follow';
@@ -14,8 +14,7 @@ import { createScannerStore, faultRecorder } from './store';
 
 const REVOKED_KEY = phoneKey('revoked');
 const RETRY_EVERY_MS = 10 * SECOND_MS;
-// Android ends a run after 15 s, and iOS gives about 10 s when a beacon wakes the app.
-const WAKE_SCAN_MS = 5 * SECOND_MS;
+// Android keeps the phone awake for 15 s of a run, and the scan takes 10.
 const SERVER_WAIT_MS = 4 * SECOND_MS;
 
 function waitAtMost(ms, work) {
@@ -35,6 +34,7 @@ export function createScanner({ firebase, adapters }) {
   const refreshPhone = watchPhone(runtime);
   const inTurn = pLimit(1);
   let duty = null;
+  let restored = false;
   let retryTimer;
 
   function setRevoked(revoked) {
@@ -82,25 +82,33 @@ export function createScanner({ firebase, adapters }) {
     contactServer();
   }
 
-  const restored = inTurn(async () => {
+  /** Takes up the last launch's duty. Storage can fail, as before a restarted phone is unlocked, so runs try again. */
+  async function restore() {
+    if (restored || duty) return;
     const [revoked] = await Promise.all([readStored(adapters.storage, REVOKED_KEY), refreshPhone()]);
     store.setState({ revoked: Boolean(revoked) });
     await roster.restore();
     if (roster.current) await beginDuty();
     else contactServer();
-  }).catch(console.error);
+    restored = true;
+  }
 
-  async function runInBackground(fixes, lengthMs) {
-    await Promise.all([restored, refreshPhone()]);
+  const tryRestoring = () => inTurn(restore).catch(console.error);
+  tryRestoring();
+
+  async function runInBackground({ fixes }) {
+    // The system also starts runs while the app is open and scanning anyway: on iOS, one a second.
+    if (adapters.lifecycle.isForeground()) return;
+    await Promise.all([inTurn(restore), refreshPhone()]);
     await inTurn(() => duty ?? endBackgroundWork(adapters));
     // A backlog goes out, and the beacon list comes in, while the radio listens.
     contactServer();
-    await duty?.scanInBackground(fixes, lengthMs);
+    await duty?.scanInBackground(fixes);
     await waitAtMost(SERVER_WAIT_MS, contactServer());
   }
 
-  adapters.background.define(({ fixes }) => runInBackground(fixes, SCAN_WINDOW_MS));
-  adapters.radio.onWake(() => runInBackground([], WAKE_SCAN_MS));
+  adapters.background.define(runInBackground);
+  adapters.radio.onWake(() => runInBackground({ fixes: [] }));
 
   follow(
     store,
@@ -119,7 +127,7 @@ export function createScanner({ firebase, adapters }) {
   return {
     store,
     refreshPhone,
-    contactServer: () => restored.then(contactServer),
+    contactServer: () => tryRestoring().then(contactServer),
 
     /** Scans as this member from now on, after a restart too. */
     signIn: ({ userId, orgId }) =>
@@ -135,7 +143,7 @@ export function createScanner({ firebase, adapters }) {
 
     /** Stops scanning at once. The queue and the push token are settled now or at the next connection. */
     async signOut() {
-      await inTurn(endDuty);
+      await Promise.all([tryRestoring(), inTurn(endDuty)]);
       await waitAtMost(SERVER_WAIT_MS, contactServer());
     },
 

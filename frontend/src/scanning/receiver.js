@@ -15,7 +15,8 @@ import { newId } from '../utils/ids';
 const FIXES_KEPT_MS = 3 * FIX_LIFETIME_MS;
 const GOOD_ACCURACY_M = 30;
 
-const isGoodFix = (fix, now) => fix && now - fix.at <= SCAN_WINDOW_MS && fix.accuracyM <= GOOD_ACCURACY_M;
+const isGoodFix = (fix, now) =>
+  fix && Math.abs(now - fix.at) <= SCAN_WINDOW_MS && fix.accuracyM <= GOOD_ACCURACY_M;
 
 /** Gathers the organization's beacons and the phone's fixes, and turns them into one sighting per beacon. */
 export function createReceiver(device, { isLinked, askForFix }) {
@@ -67,6 +68,10 @@ export function createReceiver(device, { isLinked, askForFix }) {
       if (hearings.size === 0 || fixes.length === 0) return false;
       return !before.sighting || hasMoved(before.sighting, fixes.at(-1));
     },
+
+    /** Whether this scan has heard beacons, and can place none of them yet. */
+    lacksFix: () =>
+      hearings.size > 0 && ![...hearings.values()].some((hearing) => stampHearing(hearing, fixes)),
 
     /** Ends a scan. `heard` is more than the number of `sightings` when good fixes were lacking. */
     take() {

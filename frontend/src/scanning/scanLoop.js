@@ -3,6 +3,8 @@ import { createReceiver } from './receiver';
 
 // A scan with news ends early, once the other beacons have had time to be heard. A long drive stops being news.
 const HURRY = { afterMs: 2 * SECOND_MS, scansInARow: 6 };
+// A GPS that was asleep can take longer than a scan, and the next background run may be far off.
+const FIX_WAIT_MS = 5 * SECOND_MS;
 
 /**
  * Scans, one after another while the app is open and one at a time in the background. Each ends in
@@ -44,11 +46,16 @@ export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
     if (continuous) stops.push(location.watch(addFix, onFault('location')));
   }
 
-  function startScan(lengthMs) {
-    const next = { timers: [setTimeout(endScan, lengthMs)], hasNews: false };
+  function startScan() {
+    const next = { timers: [setTimeout(onTimeUp, SCAN_WINDOW_MS)], hasNews: false };
     next.stored = new Promise((resolve) => (next.resolve = resolve));
     scan = next;
     if (stops.length === 0) startListening();
+  }
+
+  function onTimeUp() {
+    if (!continuous && receiver.lacksFix()) scan.timers.push(setTimeout(endScan, FIX_WAIT_MS));
+    else endScan();
   }
 
   function endScan() {
@@ -60,7 +67,7 @@ export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
     faults = {};
     // After a fault the radio and the GPS are started afresh.
     if (!continuous || Object.keys(result.faults).length > 0) stops.splice(0).forEach((stop) => stop());
-    if (continuous) startScan(SCAN_WINDOW_MS);
+    if (continuous) startScan();
     resolve(onScan(result));
   }
 
@@ -79,12 +86,12 @@ export function createScanLoop(adapters, { beaconList, onScan, onFix }) {
     scanContinuously() {
       stop();
       continuous = true;
-      startScan(SCAN_WINDOW_MS);
+      startScan();
     },
 
     /** Joins the scan under way or starts one, and resolves when what it heard is stored. */
-    scanOnce(lengthMs) {
-      if (!scan) startScan(lengthMs);
+    scanOnce() {
+      if (!scan) startScan();
       return scan.stored;
     },
   };

@@ -8,11 +8,11 @@ export const tasks = new Map();
 export const watchIds = new Set();
 
 function position() {
-  const { position: point, accuracyM, mocked, permissions } = phoneState();
+  const { position: point, accuracyM, mocked, permissions, speedMps = -1, clockAheadMs = 0 } = phoneState();
   if (permissions.location !== 'granted') throw new Error('Not authorized to use location services');
-  const coords = { latitude: point.lat, longitude: point.lng, accuracy: accuracyM };
+  const coords = { latitude: point.lat, longitude: point.lng, accuracy: accuracyM, speed: speedMps };
   return Platform.OS === 'android'
-    ? { coords, mocked, timestamp: Date.now() }
+    ? { coords, mocked, timestamp: Date.now() - clockAheadMs }
     : { coords, timestamp: Date.now() + 0.25 };
 }
 
@@ -79,7 +79,7 @@ onBoot(() => {
       locationModule.emit('Expo.locationChanged', { watchId, location: position() });
     const options = taskOfType('location')?.options;
     const intervalMs = Platform.OS === 'android' ? options?.timeInterval : options?.deferredUpdatesInterval;
-    if (!options || Date.now() - lastUpdateAt < intervalMs) return;
+    if (!options || phoneState().withholdsFixes || Date.now() - lastUpdateAt < intervalMs) return;
     lastUpdateAt = Date.now();
     runTask('location', { locations: [position()] });
   }, 1000);
