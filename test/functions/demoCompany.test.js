@@ -3,8 +3,7 @@ import { canSee, countByStatus } from '@picket/core';
 import { FIRST_TO_CARRY } from '../../dev/demo/company.js';
 import { playLastDay } from '../../dev/demo/history.js';
 import { setUpCompany } from '../../dev/demo/setUp.js';
-
-const recordsOf = async (query) => (await query.get()).docs.map((record) => record.data());
+import { recordsOf } from '../support/database.js';
 
 let company;
 let beacons;
@@ -27,9 +26,7 @@ test('its sixty assets show every status, and one is missing', async () => {
 });
 
 test('its last day raises the alerts of its moves and no others', async () => {
-  const alerts = await recordsOf(
-    company.org.alerts.orderBy('createdAt').orderBy('type').orderBy('assetName'),
-  );
+  const alerts = await recordsOf(company.org.alerts, 'createdAt', 'type', 'assetName');
   expect(alerts.map(({ assetName, type, siteName }) => `${assetName} ${type} ${siteName}`)).toEqual([
     'Pipe inspection camera left North Yard',
     'Pipe inspection camera returned North Yard',
@@ -50,7 +47,7 @@ test('its last day raises the alerts of its moves and no others', async () => {
 });
 
 test('every login may see the asset that is carried first', async () => {
-  const [asset] = await recordsOf(company.org.assets.where('name', '==', FIRST_TO_CARRY));
+  const asset = (await recordsOf(company.org.assets)).find(({ name }) => name === FIRST_TO_CARRY);
   const { admin, manager, staff } = company.people;
   expect([admin, manager, staff].map((person) => canSee(person, asset))).toEqual([true, true, true]);
 });

@@ -1,6 +1,7 @@
 // Each check gives a sentence for everything that it finds wrong.
 import { canSee, groupBy, SECOND_MS, UNKNOWN_AFTER_MS } from '@picket/core';
 import { roundAt } from './planDay.js';
+import { recordsOf } from '../support/database.js';
 
 const UNCORRECTED_CLOCK_ERROR_MS = 30 * SECOND_MS;
 const ASSET_NAMES = /tool-\d+/g;
@@ -121,7 +122,6 @@ const CHECKS = [
 
 export async function auditDay(run) {
   const { backend, org, plan, members, seen } = run;
-  const recordsOf = async (query) => (await query.get()).docs.map((record) => record.data());
   const day = {
     ...run,
     sent: plan.phones.flatMap(({ scans }) => scans.flat()),

@@ -5,6 +5,7 @@ import { answer } from '../../backend/src/functions.js';
 import { routes } from '../../backend/src/routes/index.js';
 import { PROJECT_ID } from '../../dev/ports.js';
 import { callFunction, idTokenFor } from './http.js';
+import { requireIndexes } from './indexes.js';
 
 function connect(projectId, services) {
   const logs = [];
@@ -38,6 +39,7 @@ export function liveBackend() {
  */
 export function isolatedBackend(services) {
   const backend = connect(`demo-${randomUUID().slice(0, 18)}`, services);
+  requireIndexes(backend.db);
   const overTheWire = (value) => JSON.parse(JSON.stringify(value ?? null));
   const callAs = (auth) => async (name, data, rawRequest) =>
     overTheWire(await answer(backend.context(), routes[name], { auth, data: overTheWire(data), rawRequest }));

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 import { liveBackend } from './backends.js';
 import { createCompany } from './company.js';
+import { missingIndexesIn } from './indexes.js';
 
 // What the browser and libraries say about refusals, cut networks and reduced motion, which tests cause on purpose.
 const NOT_OURS =
@@ -8,7 +9,7 @@ const NOT_OURS =
 
 export { expect };
 
-/** Playwright's `test` with a new `company`. Any error or warning of ours in the console fails the test. */
+/** Playwright's `test` with a new `company`. A console complaint of ours, or a query with no index, fails it. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   backend: [({}, provide) => provide(liveBackend()), { scope: 'worker' }],
@@ -16,6 +17,7 @@ export const test = base.extend({
   complaints: [
     async ({ context }, provide) => {
       const complaints = [];
+      context.on('request', (request) => complaints.push(...missingIndexesIn(request)));
       context.on('weberror', (failure) => complaints.push(failure.error().stack));
       context.on('console', (message) => {
         if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))

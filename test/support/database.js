@@ -25,6 +25,13 @@ export function pathsHolding(documents, text) {
 
 export const dataOf = async (ref) => (await ref.get()).data();
 
+/** A query's records, sorted here by some fields, so that a test's own look needs no index. */
+export async function recordsOf(query, ...sortFields) {
+  const records = (await query.get()).docs.map((record) => record.data());
+  const orders = (a, b) => sortFields.map((field) => (a[field] > b[field]) - (a[field] < b[field]));
+  return records.sort((a, b) => orders(a, b).find(Boolean) ?? 0);
+}
+
 export const countIn = async (query) => (await query.count().get()).data().count;
 
 /** Makes a backend's batch commits fail from the `nth` on, as if its process had died. Gives the cure. */

@@ -5,6 +5,7 @@ import { movementsOf } from '../../backend/src/db/refs.js';
 import { schedules } from '../../backend/src/schedules/index.js';
 import { isolatedBackend } from './backends.js';
 import { createCompany } from './company.js';
+import { recordsOf } from './database.js';
 
 export const BEACON_UUID = '7a1c6e52-90b4-4d3f-8c21-5e0f6b9ad413';
 /** Monday 11 January, 10:00 in Chicago. */
@@ -38,7 +39,6 @@ export async function createYards(backend = Object.assign(isolatedBackend(), { n
   const A = await addSite('A', 0);
   const B = await addSite('B', 3000);
   const phone = await enrolPhone(backend, admin);
-  const recordsOf = async (query) => (await query.get()).docs.map((record) => record.data());
   let lastMinor = 0;
 
   async function addAsset(fields) {
@@ -65,7 +65,7 @@ export async function createYards(backend = Object.assign(isolatedBackend(), { n
         return phone.report([sighting(eastM, seenAt, extra)]);
       },
       read: async () => (await ref.get()).data(),
-      movements: () => recordsOf(movementsOf(ref).orderBy('at').orderBy('type')),
+      movements: () => recordsOf(movementsOf(ref), 'at', 'type'),
       history: async () => (await admin.call('listSightings', { assetId: id })).sightings,
     };
   }
@@ -76,8 +76,8 @@ export async function createYards(backend = Object.assign(isolatedBackend(), { n
     B,
     phone,
     addAsset,
-    alerts: () => recordsOf(org.alerts.orderBy('createdAt').orderBy('type')),
-    notices: () => recordsOf(org.outbox.orderBy('createdAt')),
+    alerts: () => recordsOf(org.alerts, 'createdAt', 'type'),
+    notices: () => recordsOf(org.outbox, 'createdAt'),
     runSchedule(name, now) {
       backend.now = now;
       return schedules[name].run(backend.context());
