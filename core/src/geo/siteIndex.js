@@ -1,5 +1,7 @@
+import Flatbush from 'flatbush';
 import { outlineOf } from './outlines.js';
-import { wrapLongitude } from './points.js';
+
+const BOXES_PER_NODE = 8;
 
 const indexes = new WeakMap();
 
@@ -14,12 +16,22 @@ const describes = (entry, site) =>
   entry.center === site.center &&
   entry.radiusM === site.radiusM;
 
+/** Gives a function from a point to the numbers of the boxes that it may lie in. */
+function indexBoxes(boxes) {
+  if (boxes.length === 0) return () => [];
+  const tree = new Flatbush(boxes.length, BOXES_PER_NODE);
+  for (const { lat, lng, latReach, lngReach } of boxes) {
+    // One that reaches longitude 180 is given the whole way round, and its outline decides.
+    const [west, east] = Math.abs(lng) + lngReach < 180 ? [lng - lngReach, lng + lngReach] : [-180, 180];
+    tree.add(west, lat - latReach, east, lat + latReach);
+  }
+  tree.finish();
+  return ({ lat, lng }) => tree.search(lng, lat, lng, lat);
+}
+
 function buildIndex(sites) {
   const entries = sites.map(entryFor);
-  // Packed, because every point is held against every box.
-  const [lats, lngs, latReaches, lngReaches] = ['lat', 'lng', 'latReach', 'lngReach'].map((side) =>
-    Float64Array.from(entries, ({ outline }) => outline.box[side]),
-  );
+  const boxesAround = indexBoxes(entries.map(({ outline }) => outline.box));
   const byId = new Map(entries.map((entry) => [entry.site.id, entry]));
   const areaOf = (id) => byId.get(id).outline.areaM2;
   const smallestFirst = (ids) =>
@@ -29,11 +41,8 @@ function buildIndex(sites) {
     byId,
     smallestFirst,
     idsAround(point) {
-      const { lat, lng } = point;
       const around = [];
-      for (let i = 0; i < entries.length; i += 1) {
-        if (Math.abs(lat - lats[i]) > latReaches[i]) continue;
-        if (Math.abs(wrapLongitude(lng - lngs[i])) > lngReaches[i]) continue;
+      for (const i of boxesAround(point)) {
         if (entries[i].outline.contains(point)) around.push(entries[i].site.id);
       }
       return smallestFirst(around);
