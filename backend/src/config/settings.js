@@ -1,5 +1,5 @@
 import { wholeNumberField } from '@picket/core';
-import { z } from 'zod';
+import * as z from 'zod';
 import { isLoopback } from './loopback.js';
 
 export const DEFAULT_REGION = 'us-central1';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { LIMITS } from '../limits.js';
 import { HINDRANCES } from '../scanning/readiness.js';
 import { idField, lineField } from './fields.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { BOUNDARY_PROBLEMS, boundaryOf, boundaryProblem } from '../boundaries/problems.js';
 import { LIMITS } from '../limits.js';
 import { idField, nameField, wholeNumberField } from './fields.js';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import * as z from 'zod';
 import { BAD_JOIN_CODE, normalizeJoinCode } from '../access/joinCodes.js';
 import { ROLES } from '../access/roles.js';
 import { LIMITS } from '../limits.js';

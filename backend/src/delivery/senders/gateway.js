@@ -1,5 +1,5 @@
 import { chunk, groupBy, SECOND_MS } from '@picket/core';
-import { z } from 'zod';
+import * as z from 'zod';
 
 const PUSHES_PER_REQUEST = 100;
 const TIMEOUT_MS = 15 * SECOND_MS;
