@@ -1,4 +1,6 @@
+import '../../dev/localEnvironment.js';
 import { SCAN_WINDOW_MS } from '@picket/core';
+import { unpackSightings } from '../../backend/src/db/scans.js';
 import { liveBackend } from '../support/backends.js';
 import { beaconOf } from '../support/beacons.js';
 import { startHeadlessPhone } from '../support/headlessPhone.js';
@@ -45,7 +47,9 @@ test.concurrent('a backlog gathered before a rotation arrives whole under the ne
   const restarted = await app.restart({ backlog });
   await restarted.drained();
   await restarted.close();
-  const scans = (await org.scans.get()).docs.flatMap((scan) => JSON.parse(scan.get('sightings')[drill.id]));
+  const scans = (await org.scans.get()).docs.flatMap((scan) =>
+    unpackSightings(scan.get('sightings')[drill.id]),
+  );
   expect(scans.map(({ id }) => id).sort()).toEqual(backlog.map(({ id }) => id).sort());
   expect(inWords(await alerts())).toEqual(['left A']);
   expect(await storedDevice()).toMatchObject({ credVersion: 2, awaitingCredentials: false });

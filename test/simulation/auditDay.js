@@ -1,5 +1,7 @@
 // Each check gives a sentence for everything that it finds wrong.
+import '../../dev/localEnvironment.js';
 import { canSee, groupBy, SECOND_MS, UNKNOWN_AFTER_MS } from '@picket/core';
+import { unpackSightings } from '../../backend/src/db/scans.js';
 import { roundAt } from './planDay.js';
 import { recordsOf } from '../support/database.js';
 
@@ -28,7 +30,7 @@ const tell = ({ assetId, type, siteId }) => `${assetId} ${type} ${siteId}`;
 
 function lostSightings({ sent, scans, seen }) {
   const stored = groupBy(
-    scans.flatMap(({ sightings }) => Object.values(sightings).flatMap((text) => JSON.parse(text))),
+    scans.flatMap(({ sightings }) => Object.values(sightings).flatMap(unpackSightings)),
     ({ id }) => id,
   );
   const isKept = ({ id, seenAt }) =>

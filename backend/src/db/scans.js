@@ -10,6 +10,15 @@ const HISTORY_PAGE = LIMITS.sightingsShown + 10;
 
 const sightingsField = (assetId) => new FieldPath('sightings', assetId);
 
+// Sightings are nearly all that a company stores, and field names would be a third of each.
+const PACKED_FIELDS = ['id', 'seenAt', 'lat', 'lng', 'accuracyM', 'rssi', 'siteId'];
+
+const packSightings = (sightings) =>
+  JSON.stringify(sightings.map((sighting) => PACKED_FIELDS.map((field) => sighting[field])));
+
+export const unpackSightings = (text) =>
+  JSON.parse(text).map((values) => Object.fromEntries(PACKED_FIELDS.map((field, i) => [field, values[i]])));
+
 /** The same sightings from the same device always name the same document. */
 export function scanRefFor(org, device, records) {
   const ids = records.map((record) => (typeof record?.id === 'string' ? record.id : ''));
@@ -18,7 +27,6 @@ export function scanRefFor(org, device, records) {
 
 /** Stages an upload's sightings, given by asset id. The commit fails if the upload is already stored. */
 export function stageScan({ org, now }, batch, { ref, device, byAsset, siteNames }) {
-  const encode = (sightings) => JSON.stringify(sightings.map(({ key, ...sighting }) => sighting));
   const times = [...byAsset.values()].flat().map(({ seenAt }) => seenAt);
   batch.create(ref, {
     id: ref.id,
@@ -29,14 +37,16 @@ export function stageScan({ org, now }, batch, { ref, device, byAsset, siteNames
     newestSeenAt: Timestamp.fromMillis(Math.max(...times)),
     assetIds: [...byAsset.keys()],
     siteNames,
-    sightings: Object.fromEntries([...byAsset].map(([assetId, sightings]) => [assetId, encode(sightings)])),
+    sightings: Object.fromEntries(
+      [...byAsset].map(([assetId, sightings]) => [assetId, packSightings(sightings)]),
+    ),
   });
 }
 
 function sightingsIn(scan, asset) {
   // An asset that is deleted and imported again has its old id, but not its old history.
   if (scan.createTime < asset.createTime) return [];
-  return JSON.parse(scan.get(sightingsField(asset.id)) ?? '[]');
+  return unpackSightings(scan.get(sightingsField(asset.id)) ?? '[]');
 }
 
 /** Reads the uploads that overlap a short span, and gives a function from an asset to its sightings in them. */
