@@ -1,5 +1,6 @@
 import { chunk, sameTags, unique } from '@picket/core';
 import pLimit from 'p-limit';
+import { pagesOf } from '../db/pages.js';
 import { movementsOf } from '../db/refs.js';
 import { sweep } from '../db/sweep.js';
 
@@ -14,7 +15,6 @@ async function readTagsByAsset(reader, org, assetIds) {
 
 /** Each alert whose tags are not its asset's, with the tags that it should have. */
 async function findMistagged(reader, org, alerts) {
-  if (alerts.length === 0) return [];
   const tagsByAsset = await readTagsByAsset(reader, org, unique(alerts.map((alert) => alert.get('assetId'))));
   return alerts
     .map((alert) => ({ alert, tagIds: tagsByAsset.get(alert.get('assetId')) }))
@@ -23,17 +23,14 @@ async function findMistagged(reader, org, alerts) {
 
 async function retagAlertsOf({ db, org }, assetIds) {
   const alerts = org.alerts.where('assetId', 'in', assetIds).select('assetId', 'tagIds');
-  let page = [];
-  do {
-    const query = page.length > 0 ? alerts.startAfter(page.at(-1)) : alerts;
-    // The tags are read inside the transaction, so that a slow job cannot undo a later edit's.
-    page = await db.runTransaction(async (transaction) => {
-      const { docs } = await transaction.get(query.limit(WRITES_PER_COMMIT));
-      const mistagged = await findMistagged(transaction, org, docs);
+  for await (const page of pagesOf(alerts, WRITES_PER_COMMIT)) {
+    // The assets' tags are read inside the transaction, so that a slow job cannot undo a later edit's.
+    // The query stays outside, where it holds no lock that the other queries' commits would wait for.
+    await db.runTransaction(async (transaction) => {
+      const mistagged = await findMistagged(transaction, org, page);
       for (const { alert, tagIds } of mistagged) transaction.update(alert.ref, { tagIds });
-      return docs;
     });
-  } while (page.length === WRITES_PER_COMMIT);
+  }
 }
 
 /** Staff see an alert by its own tags, so these follow its asset's. */
