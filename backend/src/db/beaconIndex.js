@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { groupBy } from '@picket/core';
 import { FieldValue } from 'firebase-admin/firestore';
-import { stageCatalogChange } from './catalogVersion.js';
+import { stageLinksChange } from './catalogVersion.js';
 
 // A document holds about 10,000 links. The count is part of the stored format: it decides where a key is.
 const SHARDS = 8;
@@ -27,5 +27,5 @@ export function stageBeaconLinks(writer, org, changes) {
     const links = Object.fromEntries(pairs.map(([key, assetId]) => [key, assetId ?? FieldValue.delete()]));
     writer.set(org.beaconIndex.doc(shardId), { links }, { merge: true });
   }
-  if (byShard.size > 0) stageCatalogChange(writer, org);
+  if (byShard.size > 0) stageLinksChange(writer, org);
 }

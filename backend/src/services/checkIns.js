@@ -1,6 +1,6 @@
 import { MINUTE_MS, packBeaconList } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
-import { readCatalog } from '../db/catalog.js';
+import { readKeptLinks } from '../db/catalog.js';
 import { authenticateDevice } from './devices.js';
 
 function healthChange({ now }, stored, { hindrance, scannedAgoMs, appVersion }) {
@@ -26,6 +26,6 @@ export async function checkInDevice(ctx, input) {
 
   const catalogVersion = organization.get('catalogVersion');
   if (catalogVersion === input.catalogVersion) return { catalogVersion, beacons: null };
-  const { links } = await readCatalog(org, catalogVersion);
+  const links = await readKeptLinks(org, catalogVersion);
   return { catalogVersion, beacons: packBeaconList(links.keys()) };
 }

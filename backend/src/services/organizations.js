@@ -14,6 +14,7 @@ export function stageOrganization({ db, now }, writer, { name, timeZone }) {
     timeZone,
     createdAt: Timestamp.fromMillis(now),
     catalogVersion: 0,
+    sitesVersion: 0,
     formatVersion: FORMAT_VERSION,
   });
   return org;

@@ -35,8 +35,8 @@ export async function placeAssetsAgain(ctx) {
   // An edit during a pass could be undone by that pass, so it is followed by another.
   for (;;) {
     const organization = (await ctx.org.doc.get()).data();
-    if (!organization || organization.catalogVersion === placedVersion) return;
+    if (!organization || organization.sitesVersion === placedVersion) return;
     await placeUnder(ctx, { sites: await readSites(ctx.org), timeZone: organization.timeZone });
-    placedVersion = organization.catalogVersion;
+    placedVersion = organization.sitesVersion;
   }
 }

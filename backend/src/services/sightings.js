@@ -49,10 +49,10 @@ function receiptFor({ sightings, rejected }, linkedKeys, catalog) {
 /** Reads what an upload touches and stages all that follows from it: the whole upload is one commit. */
 async function stageUpload(ctx, batch, { device, scanRef, screened }) {
   const [organization, scan] = await ctx.db.getAll(ctx.org.doc, scanRef, {
-    fieldMask: ['catalogVersion', 'timeZone'],
+    fieldMask: ['catalogVersion', 'sitesVersion', 'timeZone'],
   });
   if (!organization.exists) throw deviceSignedOut();
-  const catalog = await readCatalog(ctx.org, organization.get('catalogVersion'));
+  const catalog = await readCatalog(ctx.org, organization.data());
   if (scan.exists) return { receipt: receiptFor(screened, catalog.links, catalog) };
 
   const byBeacon = groupBy(screened.sightings, ({ key }) => key);
