@@ -9,8 +9,6 @@ const COMPILED_FOR_TESTS = [
   'uuid',
   'p-limit',
   'yocto-queue',
-  'flatbush',
-  'flatqueue',
   'react-error-boundary',
   'standard-navigation',
 ];
