@@ -9,6 +9,8 @@ const COMPILED_FOR_TESTS = [
   'uuid',
   'p-limit',
   'yocto-queue',
+  'flatbush',
+  'flatqueue',
   'react-error-boundary',
   'standard-navigation',
 ];
