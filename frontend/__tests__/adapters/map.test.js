@@ -47,6 +47,12 @@ test('a tap on a named place counts as a tap on the ground', () => {
   expect(onTap).toHaveBeenCalledWith(D);
 });
 
+test('only a marker with a use for a tap keeps it from the map', () => {
+  const [dot, pin] = markersNamed('dot', 'pin');
+  render(surface({ markers: [dot, { ...pin, onPress: jest.fn() }] }));
+  expect(native('Marker').map(({ props }) => props.stopPropagation)).toEqual([false, true]);
+});
+
 test('new markers are only ever added last, as Android needs', () => {
   render(surface({ markers: markersNamed('a', 'b', 'c') }));
   screen.rerender(surface({ markers: markersNamed('new', 'c', 'a') }));

@@ -1,12 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useBackButton } from './useBackButton';
 
 /** Picking records from a list. `ids` is a Set while picking and null otherwise. */
 export function useSelection(allowed) {
   const [picked, setPicked] = useState(null);
   const ids = allowed ? picked : null;
-  const isPicking = ids !== null;
   const end = useCallback(() => setPicked(null), []);
 
   const toggle = useCallback((id) => {
@@ -17,16 +15,7 @@ export function useSelection(allowed) {
     });
   }, []);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (!isPicking || Platform.OS !== 'android') return undefined;
-      const back = BackHandler.addEventListener('hardwareBackPress', () => {
-        end();
-        return true;
-      });
-      return () => back.remove();
-    }, [isPicking, end]),
-  );
+  useBackButton(end, ids !== null);
 
   return { ids, toggle, end, pick: (records) => setPicked(new Set(records.map(({ id }) => id))) };
 }

@@ -13,8 +13,13 @@ export default function TabStack({ home, routes }) {
       screenOptions={{ headerShown: false }}
       screenLayout={frameScreen}
     >
-      {routes.map(({ name, component, fullScreen }) => (
-        <NativeStack.Screen key={name} name={name} component={component} options={{ fullScreen }} />
+      {routes.map(({ name, component, fullScreen, options }) => (
+        <NativeStack.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ fullScreen, ...options }}
+        />
       ))}
     </NativeStack.Navigator>
   );

@@ -9,7 +9,7 @@ import { siteRoutes } from '../screens/sites/routes';
 import { tagRoutes } from '../screens/tags/routes';
 import { teamRoutes } from '../screens/team/routes';
 
-/** Every screen behind sign-in: `{ name, component, leastRole, fullScreen }`. */
+/** Every screen behind sign-in: `{ name, component, leastRole, fullScreen }`, and any `options` of its stack. */
 export const routes = [
   ...alertRoutes,
   ...assetRoutes,

@@ -19,7 +19,8 @@ function GoogleMarker({ marker: { point, width, height, view, label, onPress } }
       anchor={{ x: 0.5, y: 0.5 }}
       tracksViewChanges={!drawn}
       tappable={Boolean(onPress)}
-      stopPropagation
+      // Android gives every marker its taps. One with no use for them passes them on to the map.
+      stopPropagation={Boolean(onPress)}
       accessibilityLabel={label}
       onPress={() => onPress?.()}
     >

@@ -1,7 +1,7 @@
 import { beaconFields, beaconKeyOf, NO_BEACON, normalizeUuid } from '@picket/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { ActionButton, Banner, FormField, Section, Stack } from '../ui';
 import ScanNearbySheet from './ScanNearbySheet';
 
@@ -30,11 +30,6 @@ export default function BeaconFields({ form, asset }) {
     for (const field of FIELDS) form.setValue(field, String(values[field] ?? ''), { shouldDirty: true });
   }
 
-  function scan() {
-    Keyboard.dismiss();
-    setScanning(true);
-  }
-
   function pick(beacon) {
     fill(beaconFields(beacon));
     setScanning(false);
@@ -43,7 +38,7 @@ export default function BeaconFields({ form, asset }) {
   return (
     <Section bare title="Beacon">
       <Stack gap="lg">
-        <ActionButton kind="tinted" icon="bluetooth" label="Scan nearby" onPress={scan} />
+        <ActionButton kind="tinted" icon="bluetooth" label="Scan nearby" onPress={() => setScanning(true)} />
         <FormField
           form={form}
           name="beaconUuid"

@@ -1,5 +1,6 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
 import { View } from 'react-native';
+import { useBackButton } from '../../hooks/useBackButton';
 import { corner, space, themedStyles } from '../../theme';
 import AssetCard from './AssetCard';
 import SharedSpotList from './SharedSpotList';
@@ -19,6 +20,7 @@ function Backing({ style }) {
 /** What is chosen on the map: an asset's card, a site's, or the assets that share one spot. */
 export default function MapSheet({ choice: { asset, assets, site }, onClose }) {
   const styles = useStyles();
+  useBackButton(onClose);
   return (
     <BottomSheet
       key={assets ? 'list' : 'card'}

@@ -20,6 +20,8 @@ export default function InputBox({ icon, trailing, invalid, onFocus, onBlur, sty
         aria-invalid={invalid}
         maxFontSizeMultiplier={1.6}
         placeholderTextColor={colors.inkMuted}
+        // iOS moves a page to show the line being typed only when the field itself does not scroll.
+        scrollEnabled={!input.multiline}
         onFocus={noteFocus(true, onFocus)}
         onBlur={noteFocus(false, onBlur)}
         style={[styles.input, icon && styles.afterIcon, input.multiline && styles.multiline]}

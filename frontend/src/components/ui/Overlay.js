@@ -1,4 +1,5 @@
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useLayoutEffect } from 'react';
+import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { themedStyles } from '../../theme';
 
@@ -6,6 +7,11 @@ import { themedStyles } from '../../theme';
 export default function Overlay({ label, visible, onClose, onDismiss, style, children }) {
   const styles = useStyles();
   const still = useReducedMotion();
+  // An overlay makes room only for a keyboard that opens after it, so one already up would cover it.
+  useLayoutEffect(() => {
+    if (visible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [visible]);
+
   return (
     <Modal
       transparent

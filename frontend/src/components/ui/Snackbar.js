@@ -1,3 +1,5 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { useWindowInsets } from '../../context/WindowInsetsContext';
 import { corner, space, themedStyles } from '../../theme';
 import Icon from './Icon';
@@ -10,6 +12,11 @@ const LIFT = 84;
 export default function Snackbar({ message, tone }) {
   const styles = useStyles();
   const insets = useWindowInsets();
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <Rise role="alert" aria-live="polite" style={[styles.snackbar, { bottom: insets.bottom + LIFT }]}>
       <Icon name={tone === 'good' ? 'checkmark-circle' : 'alert-circle'} tone={tone} size={22} />

@@ -6,7 +6,7 @@ import { DRIVER } from './motion';
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 const PRESSED_SCALE = 0.96;
 const PRESSED_OPACITY = 0.6;
-const DISABLED = { opacity: 0.45 };
+const DISABLED_OPACITY = 0.45;
 
 /** Anything that can be pressed. It springs in, or with `flat` (rows inside a panel) it dims. */
 export default function Touchable({ flat, disabled, role = 'button', style, ...rest }) {
@@ -14,10 +14,12 @@ export default function Touchable({ flat, disabled, role = 'button', style, ...r
   const dims = useReducedMotion() || flat;
   const springTo = (toValue) =>
     Animated.spring(pressure, { toValue, speed: 36, bounciness: 4, ...DRIVER }).start();
-  const downTo = (value) => pressure.interpolate({ inputRange: [0, 1], outputRange: [1, value] });
+  const between = (...outputRange) => pressure.interpolate({ inputRange: [0, 1], outputRange });
+  const opacity = disabled ? DISABLED_OPACITY : 1;
+  // Animated while disabled too: a spring that loses its view stops, and would leave the button pressed in.
   const feedback = dims
-    ? { opacity: downTo(PRESSED_OPACITY) }
-    : { transform: [{ scale: downTo(PRESSED_SCALE) }] };
+    ? { opacity: between(opacity, opacity * PRESSED_OPACITY) }
+    : { opacity, transform: [{ scale: between(1, PRESSED_SCALE) }] };
 
   return (
     <AnimatedPressable
@@ -25,7 +27,7 @@ export default function Touchable({ flat, disabled, role = 'button', style, ...r
       disabled={disabled}
       onPressIn={() => springTo(1)}
       onPressOut={() => springTo(0)}
-      style={[style, disabled ? DISABLED : feedback]}
+      style={[style, feedback]}
       {...rest}
     />
   );
