@@ -52,12 +52,17 @@ test('a run with no fix waits for a GPS that takes longer than the scan', async 
 });
 
 if (Platform.OS === 'android') {
-  test("a van's only fix, from up the road, does not place a resting tool there for certain", async () => {
-    const { phone } = await pocketedPhone({ speedMps: 10 });
+  test.each([
+    ['takes a fresh fix', (current) => current, 5],
+    ['doubts the fix from up the road when no other comes', () => () => new Promise(() => {}), 5 + 8 * 10],
+  ])('a van that comes upon a tool late in a scan %s', async (_, answering, accuracyM) => {
+    const { phone, adapters } = await pocketedPhone({ speedMps: 10 });
+    const answer = answering(adapters.location.current);
+    jest.spyOn(adapters.location, 'current').mockImplementationOnce(answer);
     await pass(15 + 7.5);
     phone.placeBeacons([DRILL]);
     await pass(3);
-    expect(uploaded()).toMatchObject([{ accuracyM: 5 + 8 * 10 }]);
+    expect(uploaded()).toMatchObject([{ accuracyM }]);
   });
 
   test('the pace eases in the background, and opening the app brings the service back', async () => {

@@ -15,13 +15,15 @@ import { newId } from '../utils/ids';
 const FIXES_KEPT_MS = 3 * FIX_LIFETIME_MS;
 const GOOD_ACCURACY_M = 30;
 
-const isGoodFix = (fix, now) =>
-  fix && Math.abs(now - fix.at) <= SCAN_WINDOW_MS && fix.accuracyM <= GOOD_ACCURACY_M;
+const placesWell = (fixes, hearing) =>
+  fixes.some(({ at }) => Math.abs(hearing.firstHeardAt - at) <= SCAN_WINDOW_MS) &&
+  stampHearing(hearing, fixes)?.accuracyM <= GOOD_ACCURACY_M;
 
 /** Gathers the organization's beacons and the phone's fixes, and turns them into one sighting per beacon. */
 export function createReceiver(device, { isLinked, askForFix }) {
   let fixes = [];
   let hearings = new Map();
+  let askedForFix = false;
   let before = { hearings: new Map(), sighting: undefined };
 
   function addFix(fix) {
@@ -36,10 +38,14 @@ export function createReceiver(device, { isLinked, askForFix }) {
     const earlier = before.hearings.get(key);
     const unbroken = earlier && now - earlier.lastHeardAt <= SCAN_WINDOW_MS;
     const inRangeSince = unbroken ? earlier.inRangeSince : now;
-    // A phone at rest gets few and rough fixes, and needs a good one only when it has something to report.
-    if (hearings.size === 0 && !isGoodFix(fixes.at(-1), now)) askForFix();
-    hearings.set(key, { beacon, inRangeSince, firstHeardAt: now, readings: 0, rssiSum: 0 });
-    return hearings.get(key);
+    const hearing = { beacon, inRangeSince, firstHeardAt: now, lastHeardAt: now, readings: 0, rssiSum: 0 };
+    // A phone in a pocket gets few fixes, and needs a good one only when it has something to report.
+    if (!askedForFix && !placesWell(fixes, hearing)) {
+      askedForFix = true;
+      askForFix();
+    }
+    hearings.set(key, hearing);
+    return hearing;
   }
 
   function sightingOf(hearing) {
@@ -78,6 +84,7 @@ export function createReceiver(device, { isLinked, askForFix }) {
       const scan = { heard: hearings.size, sightings: [...hearings.values()].flatMap(sightingOf) };
       before = { hearings, sighting: scan.sightings.sort(bySeenAt).at(-1) };
       hearings = new Map();
+      askedForFix = false;
       return scan;
     },
   };
