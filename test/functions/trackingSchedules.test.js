@@ -96,6 +96,15 @@ describe('alert hours', () => {
     expect(await yards.alerts()).toEqual([]);
   });
 
+  test('that lie outside working hours begin when work ends', async () => {
+    const alertHours = { days: [1, 2, 3, 4, 5], startMin: 7 * 60, endMin: 17 * 60, except: true };
+    await yards.admin.call('saveSite', { id: yards.A, alertHours });
+    await yards.runSchedule('sendFollowUps', minute(419));
+    expect(await yards.alerts()).toEqual([]);
+    await yards.runSchedule('sendFollowUps', minute(421));
+    expect(inWords(await yards.alerts())).toEqual(['left A']);
+  });
+
   test('that are brought forward apply to what is already out', async () => {
     await yards.admin.call('saveSite', { id: yards.A, alertHours: nightsFrom(12) });
     await yards.runSchedule('sendFollowUps', minute(121));

@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { BOUNDARY_PROBLEMS, boundaryOf, boundaryProblem } from '../boundaries/problems.js';
 import { LIMITS } from '../limits.js';
-import { idField, nameField, wholeNumberField } from './fields.js';
-import { alertHoursField } from './sightings.js';
+import { unique } from '../lists.js';
+import { idField, listField, nameField, wholeNumberField } from './fields.js';
 
 /** What a new site has unless it says otherwise. */
 export const SITE_DEFAULTS = {
@@ -38,6 +38,31 @@ const cornersField = z
   .pipe(z.array(pointField));
 
 const switchField = z.boolean('A switch must be on or off');
+
+const CHOOSE_A_TIME = 'Choose a time of day';
+const minuteOfDayField = z.int(CHOOSE_A_TIME).min(0, CHOOSE_A_TIME).max(1439, CHOOSE_A_TIME);
+
+/**
+ * Null is always. Sunday is day 0, and a span that does not end after its start runs past midnight.
+ * With `except` the spans are working hours, and every other time alerts.
+ */
+export const alertHoursField = z
+  .object(
+    {
+      days: listField(wholeNumberField({ min: 0, max: 6 }, 'A day'), 7, 'days')
+        .refine((days) => days.length > 0, 'Choose at least one day')
+        .transform((days) => unique(days).sort()),
+      startMin: minuteOfDayField,
+      endMin: minuteOfDayField,
+      except: switchField.optional(),
+    },
+    'Choose the days and times for alerts',
+  )
+  .refine(({ days, startMin, endMin, except }) => !(except && days.length === 7 && startMin === endMin), {
+    message: 'These working hours leave no time for alerts',
+    path: ['days'],
+  })
+  .nullable();
 
 const siteFields = z.object({
   name: nameField(),

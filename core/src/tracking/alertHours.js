@@ -9,15 +9,14 @@ const CLOCK_CHANGE = { everyMin: 15, largestMin: 120 };
 
 const withinWeek = (minutes) => ((minutes % WEEK_MIN) + WEEK_MIN) % WEEK_MIN;
 
-/** Minutes on the wall clock until the hours next begin; 0 during them. */
-function minutesToWait({ days, startMin, endMin }, timeZone, at) {
+/** Minutes on the wall clock until a span next begins, or with `except` until the present one ends. */
+function minutesToWait({ days, startMin, endMin, except }, timeZone, at) {
   const wallMin = Math.floor(at / MINUTE_MS) + tzOffset(timeZone, new Date(at)) + EPOCH_WEEKDAY * DAY_MIN;
   const lengthMin = endMin > startMin ? endMin - startMin : endMin - startMin + DAY_MIN;
-  const waits = days.map((day) => {
-    const sinceStart = withinWeek(wallMin - day * DAY_MIN - startMin);
-    return sinceStart < lengthMin ? 0 : WEEK_MIN - sinceStart;
-  });
-  return Math.min(...waits);
+  const sinceStarts = days.map((day) => withinWeek(wallMin - day * DAY_MIN - startMin));
+  const leftOfSpan = Math.max(0, lengthMin - Math.min(...sinceStarts));
+  if (except) return leftOfSpan;
+  return leftOfSpan > 0 ? 0 : WEEK_MIN - Math.max(...sinceStarts);
 }
 
 /** No hours means always. A span that runs past midnight belongs to the day on which it starts. */
