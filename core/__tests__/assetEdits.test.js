@@ -70,10 +70,10 @@ describe('editedFields', () => {
 describe('movements', () => {
   test.each([
     [{ alertId: 'a' }, null],
-    [{ heldBack: 'cooldown' }, 'No alert: within the site’s cooldown'],
+    [{ heldBack: 'cooldown' }, "No alert: within the site's cooldown"],
     [{ heldBack: 'switched_off' }, 'No alert: switched off for this site'],
-    [{ heldBack: 'outside_hours' }, 'No alert: outside the site’s alert hours'],
-    [{ heldBack: 'outside_hours', alertId: 'a' }, 'The alert waited for the site’s alert hours'],
+    [{ heldBack: 'outside_hours' }, "No alert: outside the site's alert hours"],
+    [{ heldBack: 'outside_hours', alertId: 'a' }, "The alert waited for the site's alert hours"],
     [{ reportedLate: true }, 'No alert: reported late'],
   ])('%j is explained as %j', (fields, remark) => {
     expect(describeMovement({ type: 'left', siteName: 'Yard', ...fields })).toEqual({

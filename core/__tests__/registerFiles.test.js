@@ -125,7 +125,7 @@ describe('columns', () => {
 
   test.each([
     ['Drill,Blunt', /check that the first row is not an asset/],
-    ['Serial,Tags', /holds each asset’s name/],
+    ['Serial,Tags', /holds each asset's name/],
     ['Name,Beacon UUID,Major', /column for Minor/],
   ])('%s are not enough', (header, problem) => {
     expect(columnsProblem(matchColumns(registerOf(`${header}\nx,x`)))).toMatch(problem);

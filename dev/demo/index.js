@@ -8,7 +8,7 @@ const ROUNDS_EVERY_MS = 2 * MINUTE_MS;
 
 function reportFailedRound(error) {
   // Whoever tries the app may revoke a colleague's phone or remove them. That phone then falls silent.
-  if (!error.details?.refused) console.error('A colleague’s phone failed to report.', error);
+  if (!error.details?.refused) console.error("A colleague's phone failed to report.", error);
 }
 
 /**

@@ -1,9 +1,9 @@
 import { SECOND_MS } from '@picket/core';
 
 const HELD_BACK = {
-  cooldown: 'The site’s cooldown held the alert back.',
+  cooldown: "The site's cooldown held the alert back.",
   switched_off: 'That alert is switched off for the site.',
-  outside_hours: 'It is outside the site’s alert hours.',
+  outside_hours: "It is outside the site's alert hours.",
 };
 
 /** Why the server has said nothing, as far as the trip and the phone's switches tell. */

@@ -21,7 +21,7 @@ async function outboxEmptied(org, logName) {
   const patience = AbortSignal.timeout(3 * MINUTE_MS);
   while (!(await org.outbox.limit(1).get()).empty) {
     if (patience.aborted)
-      throw new StartError(`The demo company’s alerts were not delivered. See ${logName}.`);
+      throw new StartError(`The demo company's alerts were not delivered. See ${logName}.`);
     await pause(OUTBOX_POLL_MS);
   }
 }

@@ -6,7 +6,7 @@ export default function PermissionPrompt({ phone, kind }) {
   const answers = {
     granted: 'Allow',
     ...(kind === 'location' && { approximate: 'Approximate only' }),
-    denied: 'Don’t allow',
+    denied: "Don't allow",
   };
   const choices = Object.entries(answers).map(([status, label]) => ({
     label,

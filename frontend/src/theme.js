@@ -5,6 +5,7 @@ import { createStore } from 'zustand/vanilla';
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const corner = { control: 12, card: 20, sheet: 24, round: 999 };
 export const TOUCH_TARGET = 44;
+export const TITLE_BAR_HEIGHT = 60;
 
 export const typeScale = {
   hero: { fontSize: 40, lineHeight: 46, fontWeight: '700', letterSpacing: -0.8 },

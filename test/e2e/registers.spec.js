@@ -103,7 +103,7 @@ test('an asset’s movements are exported with why an alert was held back', asyn
   expect(name).toMatch(/^Movements-of-Drill-1-2-\d{4}-\d\d-\d\d\.csv$/);
   expect(lines.map((line) => line.replace(/^"[\d-]{10} [\d:]{8}"/, 'TIME'))).toEqual([
     '"Time (America/Chicago)","Asset","Serial number","Event","Site","Latitude","Longitude","Remark"',
-    `TIME,"'=Drill 1/2""",,"Left","A",41.88,-87.619129,"No alert: within the site’s cooldown"`,
+    `TIME,"'=Drill 1/2""",,"Left","A",41.88,-87.619129,"No alert: within the site's cooldown"`,
     `TIME,"'=Drill 1/2""",,"Returned","A",41.88,-87.63,`,
     `TIME,"'=Drill 1/2""",,"Left","A",41.88,-87.619129,`,
   ]);

@@ -132,7 +132,7 @@ test('a fence is walked, a circle is tried beside it, and a failed save is retri
   await button(page, 'Save').click();
   await expect(shown(page, "Couldn't save, retry")).toBeVisible();
   await button(page, 'Save').click();
-  await expect(shown(page, 'Yard saved')).toBeVisible();
+  await expect(shown(page, '“Yard” saved')).toBeVisible();
   expect(await storedSites(company)).toMatchObject([
     store,
     { shape: 'circle', center: ORIGIN, radiusM: 1200 },
@@ -145,9 +145,10 @@ test("an edit keeps a colleague's change, and deleting asks first", async ({ pag
   await openAs(page, await company.addMember({ role: 'manager' }));
   await openTab(page, 'Sites');
   await shown(page, 'Yard').click();
-  for (const name of ['Return alerts', 'Ignore GPS drift', 'At all hours']) {
+  for (const name of ['Return alerts', 'Ignore GPS drift']) {
     await page.getByRole('switch', { name }).click();
   }
+  await page.getByRole('radio', { name: 'Only at set hours' }).click();
   await field(page, 'Cooldown').fill('0');
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await shown(page, 'Until').click();
@@ -155,15 +156,20 @@ test("an edit keeps a colleague's change, and deleting asks first", async ({ pag
   await call('saveSite', { id, radiusM: 150 });
   await button(page, 'Save').click();
 
-  await expect(shown(page, 'Alerts: Mon–Sat, 18:00–04:30')).toBeVisible();
+  await expect(shown(page, 'Alerts Mon–Sat, 18:00–04:30')).toBeVisible();
   expect(await storedSites(company)).toMatchObject([
     { radiusM: 150, alertOnLeave: true, alertOnReturn: false, driftGuard: false, cooldownMin: 0 },
   ]);
 
   await shown(page, 'Yard').click();
+  await page.getByRole('radio', { name: 'Outside working hours' }).click();
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Alerts outside Mon–Fri, 07:00–17:00')).toBeVisible();
+
+  await shown(page, 'Yard').click();
   await field(page, 'Name').fill('Old yard');
   await button(page, 'Delete site').click();
-  await expect(shown(page, 'Delete Yard?')).toBeVisible();
+  await expect(shown(page, 'Delete “Yard”?')).toBeVisible();
   await button(page, 'Delete').click();
   await expect(shown(page, 'Define your first site')).toBeVisible();
 });

@@ -153,3 +153,23 @@ test('a join whose answer is lost succeeds on the retry, although it spent the c
   await button(page, 'Join').click();
   await expect(page.getByRole('tablist')).toBeVisible();
 });
+
+test('a sheet that is closed before the answer still says how it went', async ({ page, company }) => {
+  await company.admin.call('saveTag', { name: 'Kit' });
+  await openAs(page, company.admin);
+  await openSetting(page, 'Tags');
+
+  async function deleteAndClose() {
+    const held = new Promise((hold) => page.route('**/deleteTag', hold, { times: 1 }));
+    await card(page, 'Kit').click();
+    await button(page, 'Delete').click();
+    await button(page, 'Delete tag').click();
+    const call = await held;
+    await button(page, 'Close').click();
+    return call;
+  }
+  await (await deleteAndClose()).abort();
+  await expect(shown(page, "Couldn't delete, retry")).toBeVisible();
+  await (await deleteAndClose()).continue();
+  await expect(shown(page, '“Kit” deleted')).toBeVisible();
+});

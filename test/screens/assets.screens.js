@@ -11,7 +11,7 @@ import {
 } from '../support/assets.js';
 import { button, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { capture } from '../support/screens.js';
+import { capture, forgetCachedList } from '../support/screens.js';
 import { card } from '../support/team.js';
 import { enrolPhone } from '../support/tracking.js';
 
@@ -97,9 +97,7 @@ test('the asset list', async ({ page, company }) => {
   await shown(page, "Couldn't load movements").evaluate((text) => text.scrollIntoView());
   await capture(page, 'asset-failed');
 
-  await page.addInitScript(() => {
-    for (const key of Object.keys(localStorage)) if (key.includes(':assets:')) localStorage.removeItem(key);
-  });
+  await forgetCachedList(page, 'assets');
   await page.reload();
   await expect(shown(page, "Couldn't load assets")).toBeVisible();
   await capture(page, 'assets-failed');
@@ -111,6 +109,13 @@ test('the asset list', async ({ page, company }) => {
   await expect(page.getByRole('tablist')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   await capture(page, 'assets-loading');
+});
+
+test('assets with no site yet', async ({ page, company }) => {
+  await stockAssets(company, [{ name: 'Angle grinder' }, { name: 'Ladder' }]);
+  await openAs(page, company.admin);
+  await expect(shown(page, 'Next, draw a site')).toBeVisible();
+  await capture(page, 'assets-setting-up');
 });
 
 test('an asset', async ({ page, company }) => {
@@ -125,6 +130,9 @@ test('an asset', async ({ page, company }) => {
   await button(page, 'Delete asset').click();
   await capture(page, 'asset-delete');
   await button(page, 'Cancel').click();
+  await button(page, 'Edit').click();
+  await capture(page, 'asset-edit-full');
+  await button(page, 'Back').click();
 
   await button(page, 'Back').click();
   await page.route('**/listSightings', () => {}, { times: 1 });

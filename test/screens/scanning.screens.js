@@ -72,6 +72,14 @@ test('devices while loading', async ({ page, company }) => {
   await capture(page, 'devices-loading');
 });
 
+test('devices before any has enrolled', async ({ page, company }) => {
+  await page.route('**/registerDevice', () => {});
+  await openAs(page, company.admin);
+  await openSetting(page, 'Devices');
+  await expect(shown(page, 'No devices yet')).toBeVisible();
+  await capture(page, 'devices-empty');
+});
+
 test('devices', async ({ page, company, backend }) => {
   for (const { name, ...device } of FLEET) {
     const member = await company.addMember({ name });

@@ -2,7 +2,7 @@ import { button, expect, field, openApp, openAs, openTab, shown, signIn, test } 
 import { createCompany } from '../support/company.js';
 import { createJoinCode, newcomer } from '../support/joining.js';
 import { phoneIn } from '../support/phone.js';
-import { capture } from '../support/screens.js';
+import { capture, forgetCachedList } from '../support/screens.js';
 import { answerDialog, card, joinAs, openSetting } from '../support/team.js';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Okonkwo';
@@ -82,6 +82,28 @@ test('team', async ({ page, backend }) => {
   await captureWith(page, /^Offline/, 'team-offline');
   await openSetting(page, 'Team');
   await captureWith(page, "Couldn't load the team", 'team-failed');
+});
+
+test('the team while loading', async ({ page, company }) => {
+  await openAs(page, company.admin);
+  await expect(shown(page, 'No assets yet')).toBeVisible();
+  await page.route('**/Listen/channel*', () => {});
+  await openSetting(page, 'Team');
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture(page, 'team-loading');
+});
+
+test('tags without a network', async ({ page, backend }) => {
+  await openAs(page, (await staffedCompany(backend)).admin);
+  await openSetting(page, 'Tags');
+  await expect(shown(page, '3 assets · 2 members')).toBeVisible();
+  await phoneIn(page).setState({ airplane: true });
+  await captureWith(page, /^Offline – last synced/, 'tags-offline');
+
+  await forgetCachedList(page, 'tags');
+  await page.reload();
+  await openSetting(page, 'Tags');
+  await captureWith(page, "Couldn't load tags", 'tags-failed');
 });
 
 test('tags', async ({ page, backend }) => {

@@ -44,3 +44,10 @@ export async function capture(page, name, sizes = PHONES) {
   await page.setViewportSize(viewport);
   await settle(page);
 }
+
+/** From the next load on, the phone starts without its copy of one list, such as 'sites'. */
+export function forgetCachedList(page, list) {
+  return page.addInitScript((part) => {
+    for (const key of Object.keys(localStorage)) if (key.includes(part)) localStorage.removeItem(key);
+  }, `:${list}:`);
+}

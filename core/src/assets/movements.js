@@ -1,13 +1,13 @@
 const HELD_BACK = {
-  cooldown: 'No alert: within the site’s cooldown',
+  cooldown: "No alert: within the site's cooldown",
   switched_off: 'No alert: switched off for this site',
-  outside_hours: 'No alert: outside the site’s alert hours',
+  outside_hours: "No alert: outside the site's alert hours",
 };
 
 function remarkOn({ heldBack, reportedLate, alertId }) {
   if (reportedLate) return 'No alert: reported late';
   if (!heldBack) return null;
-  return alertId ? 'The alert waited for the site’s alert hours' : HELD_BACK[heldBack];
+  return alertId ? "The alert waited for the site's alert hours" : HELD_BACK[heldBack];
 }
 
 /** A movement's `title`, and a `remark` that says why, if nobody was told at the time. */

@@ -91,9 +91,9 @@ export function assignColumn(columns, index, field) {
 export function columnsProblem(columns) {
   const has = (field) => columns.some((column) => column.field === field);
   if (columns.every(({ field }) => !field)) {
-    return 'No column is recognized. Choose the one that holds each asset’s name, and check that the first row is not an asset.';
+    return "No column is recognized. Choose the one that holds each asset's name, and check that the first row is not an asset.";
   }
-  if (!has('name')) return 'Choose the column that holds each asset’s name.';
+  if (!has('name')) return "Choose the column that holds each asset's name.";
   const absent = BEACON_FIELDS.filter((field) => !has(field));
   if (absent.length === 0 || absent.length === BEACON_FIELDS.length) return null;
   const labels = absent.map((field) => REGISTER_FIELDS[field].label).join(' and ');

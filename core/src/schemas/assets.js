@@ -7,7 +7,7 @@ import { idField, lineField, listField, nameField, tagIdsField, wholeNumberField
 const UUID_MESSAGE = 'A UUID has 32 characters from 0–9 and A–F';
 const LONGEST_PASTED_UUID = 200;
 const BEACON_PARTS = {
-  beaconUuid: 'Enter the beacon’s UUID',
+  beaconUuid: "Enter the beacon's UUID",
   beaconMajor: 'Enter the major',
   beaconMinor: 'Enter the minor',
 };

@@ -2,7 +2,7 @@ import { createContext, use, useEffect, useMemo, useState } from 'react';
 import ConfirmDialog from '../components/ui/ConfirmDialog';
 import Snackbar from '../components/ui/Snackbar';
 
-const SNACKBAR_MS = { good: 3500, bad: 6000 };
+const SNACKBAR_MS = { good: 5000, bad: 8000 };
 
 const FeedbackContext = createContext(null);
 

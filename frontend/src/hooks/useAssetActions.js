@@ -23,7 +23,7 @@ export function useDeleteAssets(onDeleted) {
       // When the live list has already lost them, only the answer went astray.
       if (error.refused || assets.some(({ id }) => latestAssets().byId.has(id))) throw error;
     });
-    announce(`Deleted ${naming(assets)}`);
+    announce(`${naming(assets)} deleted`);
     onDeleted();
   }, "Couldn't delete, retry");
 }
@@ -33,7 +33,7 @@ export function useMarkMissing(onMarked) {
   const announce = useAnnounce();
   return useAction(async (firebase, assets, missing) => {
     await markMissing(firebase, idsOf(assets), missing);
-    announce(`Marked ${naming(assets)} as ${missing ? 'missing' : 'found'}`);
+    announce(`${naming(assets)} marked ${missing ? 'missing' : 'found'}`);
     onMarked?.();
   });
 }

@@ -26,5 +26,11 @@ export function useAssetForm(asset, onSaved) {
     return saveAsset(firebase, { id: opened.id, ...edits });
   }
 
-  return useSaveForm({ schema: assetSchema, defaults: asTyped(opened), save, onSaved });
+  return useSaveForm({
+    schema: assetSchema,
+    defaults: asTyped(opened),
+    save,
+    savedMessage: ({ name }) => `“${name}” ${opened.id ? 'saved' : 'added'}`,
+    onSaved,
+  });
 }

@@ -22,7 +22,7 @@ export function useMemberRemoval(member, onRemoved) {
   const announce = useAnnounce();
   const { run, busy } = useAction(async (firebase) => {
     await removeMember(firebase, member.userId);
-    announce(isYou ? 'You left the team' : `${member.name} is removed`);
+    announce(isYou ? 'You left the team' : `${member.name} removed`);
     if (!isYou) onRemoved();
   }, "Couldn't remove, retry");
 

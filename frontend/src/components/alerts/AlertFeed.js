@@ -2,25 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useHasRole, useMember } from '../../context/SessionContext';
 import { useAlertFeed } from '../../hooks/useAlertFeed';
-import { ActionButton, BlankSlate, LoadFailure, LoadingCards, Words } from '../ui';
+import { ActionButton, BlankSlate, LoadFailure, LoadingCards, NoMatches, Words } from '../ui';
 import AcknowledgeListed from './AcknowledgeListed';
 import AlertList from './AlertList';
 
 function NoAlerts({ filters: { unacknowledged, type, siteId }, onClear }) {
   const { tagIds } = useMember();
   const seesAssets = useHasRole('manager') || tagIds.length > 0;
-  const showAll = { label: 'Show all alerts', kind: 'tinted', onPress: onClear };
 
-  if (type || siteId) {
-    return (
-      <BlankSlate
-        icon="funnel"
-        title="Nothing matches"
-        message="No alert fits these filters."
-        action={showAll}
-      />
-    );
-  }
+  if (type || siteId)
+    return <NoMatches what="alerts" message="No alert fits these filters." onClear={onClear} />;
   if (unacknowledged) {
     const message = 'No alert is waiting to be acknowledged.';
     return (
@@ -29,7 +20,7 @@ function NoAlerts({ filters: { unacknowledged, type, siteId }, onClear }) {
         tone="good"
         title="All caught up"
         message={message}
-        action={showAll}
+        action={{ label: 'Show all alerts', kind: 'tinted', onPress: onClear }}
       />
     );
   }

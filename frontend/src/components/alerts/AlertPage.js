@@ -1,18 +1,17 @@
 import { countOf } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { useAcknowledge } from '../../hooks/useAcknowledge';
-import { ActionButton, BlankSlate, LoadFailure, LoadingCards, Page } from '../ui';
+import { ActionButton, Gone, LoadFailure, LoadingCards, Page } from '../ui';
 
 function Absence({ live: { phase, error, retry }, onBack }) {
   if (phase === 'loading') return <LoadingCards count={3} />;
   if (phase === 'failed') return <LoadFailure what="this alert" error={error} onRetry={retry} />;
   return (
-    <BlankSlate
+    <Gone
       icon="eye-off"
-      tone="quiet"
       title="Alert not available"
       message="It may be for another account, or for an asset that you no longer see."
-      action={{ label: 'Go back', kind: 'tinted', onPress: onBack }}
+      onBack={onBack}
     />
   );
 }

@@ -8,7 +8,7 @@ function CopyButton({ what, text }) {
   const announce = useAnnounce();
   const copying = useAction(async () => {
     await sharing.copy(text);
-    announce(`Copied the ${what}`);
+    announce(`${what[0].toUpperCase()}${what.slice(1)} copied`);
   }, "Couldn't copy, retry");
   return <RoundButton icon="copy-outline" tone="brand" label={`Copy the ${what}`} onPress={copying.run} />;
 }

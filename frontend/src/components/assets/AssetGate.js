@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useAssets } from '../../context/OrgDataContext';
-import { BlankSlate, LoadFailure, LoadingCards, Page } from '../ui';
+import { Gone, LoadFailure, LoadingCards, Page } from '../ui';
 
 function Absence({ onBack }) {
   const { syncing, offline, error, retry } = useAssets();
   if (syncing) return <LoadingCards count={3} />;
   if (offline) return <LoadFailure what="this asset" error={error} onRetry={retry} />;
   return (
-    <BlankSlate
-      icon="cube-outline"
-      tone="quiet"
+    <Gone
+      icon="cube"
       title="No longer in your list"
       message="This asset was deleted, or no longer shares a tag with you."
-      action={{ label: 'Go back', kind: 'tinted', onPress: onBack }}
+      onBack={onBack}
     />
   );
 }

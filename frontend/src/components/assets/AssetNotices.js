@@ -47,7 +47,7 @@ export default function AssetNotices({ asset }) {
         <Banner
           icon="unlink"
           title="No beacon yet"
-          message="Phones can’t follow it without one."
+          message="Phones can't follow it without one."
           action={canManage && linkBeacon}
         />
       )}

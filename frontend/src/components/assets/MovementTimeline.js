@@ -53,7 +53,7 @@ export default function MovementTimeline({ asset }) {
       title="Movements"
       what="movements"
       history={history}
-      emptyMessage="It hasn’t crossed a boundary yet."
+      emptyMessage="It hasn't crossed a boundary yet."
       noteWhenOpen={history.items?.length === MOVEMENTS_SHOWN && 'Export the movements to see earlier ones.'}
     >
       {(movements) => (

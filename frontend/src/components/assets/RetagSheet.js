@@ -2,7 +2,6 @@ import { countOf, tagChangeSchema } from '@picket/core';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { tagAssets } from '../../api/assets';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useTags } from '../../context/OrgDataContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import TagPicker from '../tags/TagPicker';
@@ -12,7 +11,6 @@ const without = (ids, dropped) => ids.filter((id) => !dropped.includes(id));
 
 /** Adds tags to many assets and takes others off. A tag that is not chosen stays as it is on each. */
 export default function RetagSheet({ assets, onSaved, onClose }) {
-  const announce = useAnnounce();
   const inUse = new Set(assets.flatMap(({ tagIds }) => tagIds));
   const removable = useTags(({ items }) => items).filter(({ id }) => inUse.has(id));
   const form = useSaveForm({
@@ -24,10 +22,8 @@ export default function RetagSheet({ assets, onSaved, onClose }) {
         assets.map(({ id }) => id),
         change,
       ),
-    onSaved() {
-      announce(`Changed the tags of ${countOf(assets.length, 'asset')}`);
-      onSaved();
-    },
+    savedMessage: () => `Tags of ${countOf(assets.length, 'asset')} changed`,
+    onSaved: () => onSaved(),
   });
   const { addTagIds, removeTagIds } = useWatch({ control: form.control });
   const { errors } = form.formState;

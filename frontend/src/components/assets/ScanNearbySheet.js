@@ -18,7 +18,7 @@ const NONE_HEARD = {
 
 function NearbyBeacon({ beacon, holder, isOwn, onPick }) {
   const isTaken = holder && !isOwn;
-  const link = isOwn ? 'This asset’s beacon' : holder && `Linked to ${holder.name}`;
+  const link = isOwn ? "This asset's beacon" : holder && `Linked to ${holder.name}`;
   return (
     <Row
       icon={holder ? 'link' : 'bluetooth'}
@@ -76,7 +76,8 @@ export default function ScanNearbySheet({ assetId, typedUuid, onPick, onClose })
         )}
         {limitedToUuids && (
           <Words variant="small" tone="muted">
-            An iPhone hears only your organization’s UUIDs, makers’ usual ones and the one typed in the form.
+            An iPhone hears only the UUIDs that you already use, the common factory ones and the one in the
+            form.
           </Words>
         )}
       </Stack>

@@ -1,7 +1,7 @@
 import { formatNumber } from '@picket/core';
 import { StyleSheet, View } from 'react-native';
 import { useAssets } from '../../context/OrgDataContext';
-import { space } from '../../theme';
+import { space, TITLE_BAR_HEIGHT } from '../../theme';
 import { ActionButton, RoundButton, Stack, Words } from '../ui';
 
 /** Stands in for the title bar, at its height, so that rows stay under the finger when picking starts. */
@@ -37,4 +37,7 @@ export default function SelectionTitle({ selection: { ids, pick, end }, shown })
   );
 }
 
-const styles = StyleSheet.create({ bar: { minHeight: 71, paddingLeft: space.xs }, titles: { flex: 1 } });
+const styles = StyleSheet.create({
+  bar: { minHeight: TITLE_BAR_HEIGHT, paddingLeft: space.xs },
+  titles: { flex: 1 },
+});

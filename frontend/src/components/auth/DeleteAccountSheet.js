@@ -15,7 +15,7 @@ export default function DeleteAccountSheet({ onClose }) {
     async save(firebase, proof) {
       await deleteAccount(firebase, proof);
       await signOut();
-      announce('Your account is deleted');
+      announce('Account deleted');
     },
     failureMessage: "Couldn't delete, retry",
   });

@@ -31,7 +31,7 @@ export default function RollCallActions({ rollCall, tally, onChange }) {
       firebase,
       lost.map(({ id }) => id),
     );
-    announce(`${countOf(lost.length, 'asset')} marked as missing`);
+    announce(`${countOf(lost.length, 'asset')} marked missing`);
   });
 
   if (!rollCall.finishedAt) {

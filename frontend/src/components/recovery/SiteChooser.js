@@ -14,7 +14,7 @@ export default function SiteChooser({ sites, assets, onChoose }) {
         icon="business"
         title="No sites yet"
         message="A roll call checks what is at one site, so a site must be drawn first."
-        action={canDraw && { label: 'Draw a site', onPress: () => navigation.navigate('SiteEdit') }}
+        action={canDraw && { label: 'Add site', onPress: () => navigation.navigate('SiteEdit') }}
       />
     );
   }

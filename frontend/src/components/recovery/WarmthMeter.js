@@ -30,7 +30,7 @@ const SILENCES = {
     icon: 'radio',
     tone: 'brand',
     title: 'Listening',
-    hint: 'Nothing yet. Walk around: walls and metal shorten a beacon’s reach.',
+    hint: "Nothing yet. Walk around: walls and metal shorten a beacon's reach.",
   },
   lost: { icon: 'help', tone: 'warn', title: 'Signal lost', hint: 'Go back to where you last heard it.' },
 };

@@ -26,12 +26,12 @@ export default function SoughtUuidField({ onUuid }) {
         footer={<ActionButton label="Listen for it" onPress={listen} />}
       >
         <Words tone="soft">
-          An iPhone hears only UUIDs that it is told. Picket listens for your organization’s and for the
-          common factory ones. If these beacons have another, enter it once.
+          An iPhone hears only UUIDs that it is told. Picket listens for those that you already use and for
+          the common factory ones. If these beacons have another, enter it once.
         </Words>
         <TextField
           label="Beacon UUID"
-          hint="It is on the box, or in the maker’s app."
+          hint="It is on the box, or in the maker's app."
           value={text}
           error={problem}
           onChangeText={setText}

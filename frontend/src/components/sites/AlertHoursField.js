@@ -3,32 +3,62 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useOrganization } from '../../context/SessionContext';
 import { space } from '../../theme';
-import { FieldError, OptionSheet, Row, Section, Stack, SwitchRow } from '../ui';
+import { FieldError, OptionSheet, RadioRow, Row, Section, Stack } from '../ui';
 import DayPicker from './DayPicker';
 import { timeOfDay } from './siteWords';
 
-const EVERY_NIGHT = { days: [0, 1, 2, 3, 4, 5, 6], startMin: 18 * 60, endMin: 6 * 60 };
+const MODES = {
+  always: { label: 'At all hours', hours: null },
+  except: {
+    label: 'Outside working hours',
+    detail: 'Nights, and all day on days off',
+    hours: { days: [1, 2, 3, 4, 5], startMin: 7 * 60, endMin: 17 * 60, except: true },
+    spanTitle: 'Working hours',
+    effect: 'During them a crossing raises no alert. Whatever is still out when they end raises one.',
+  },
+  during: {
+    label: 'Only at set hours',
+    hours: { days: [0, 1, 2, 3, 4, 5, 6], startMin: 18 * 60, endMin: 6 * 60 },
+    spanTitle: 'Set hours',
+    effect: 'Outside them a crossing raises no alert. Whatever is still out when they begin raises one.',
+  },
+};
 const TIMES = Array.from({ length: 48 }, (_, i) => ({ value: i * 30, label: timeOfDay(i * 30) }));
 const ENDS = { startMin: 'From', endMin: 'Until' };
+
+const modeOf = (hours) => (hours ? (hours.except ? 'except' : 'during') : 'always');
 
 export default function AlertHoursField({ form }) {
   const { timeZone } = useOrganization();
   const { field, fieldState } = useController({ control: form.control, name: 'alertHours' });
   const { value: hours, onChange } = field;
-  const [lastHours, setLastHours] = useState(EVERY_NIGHT);
+  // Each mode keeps its own hours: the same span would mean the opposite in the other.
+  const [hoursByMode, setHoursByMode] = useState({});
   const [picking, setPicking] = useState(null);
+  const mode = modeOf(hours);
 
-  function setAlways(always) {
-    if (always) setLastHours(hours);
-    onChange(always ? null : lastHours);
+  function choose(next) {
+    const kept = { ...hoursByMode, [mode]: hours };
+    setHoursByMode(kept);
+    onChange(kept[next] ?? MODES[next].hours);
   }
 
-  const note = `In ${timeZone.split('/').at(-1).replaceAll('_', ' ')} time. Outside these hours a crossing is recorded without an alert, and whatever is still out when they begin raises one.`;
+  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
   return (
     <>
-      <Section title="Alert hours" note={hours && note}>
-        <SwitchRow icon="time-outline" label="At all hours" value={!hours} onChange={setAlways} />
-        {hours && (
+      <Section title="Alert hours">
+        {Object.entries(MODES).map(([each, { label, detail }]) => (
+          <RadioRow
+            key={each}
+            label={label}
+            detail={detail}
+            chosen={each === mode}
+            onPress={() => choose(each)}
+          />
+        ))}
+      </Section>
+      {hours && (
+        <Section title={MODES[mode].spanTitle} note={`Hours are in ${city} time. ${MODES[mode].effect}`}>
           <Stack gap="xs" style={styles.days}>
             <DayPicker
               label="Days on which the hours begin"
@@ -37,22 +67,18 @@ export default function AlertHoursField({ form }) {
             />
             <FieldError message={fieldState.error?.days?.message} />
           </Stack>
-        )}
-        {hours && (
           <Row
             label={ENDS.startMin}
             value={timeOfDay(hours.startMin)}
             onPress={() => setPicking('startMin')}
           />
-        )}
-        {hours && (
           <Row
             label={ENDS.endMin}
             value={timeOfDay(hours.endMin) + (hours.endMin <= hours.startMin ? ' next day' : '')}
             onPress={() => setPicking('endMin')}
           />
-        )}
-      </Section>
+        </Section>
+      )}
       {Object.entries(ENDS).map(([end, title]) => (
         <OptionSheet
           key={end}

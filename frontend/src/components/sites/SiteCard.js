@@ -38,9 +38,7 @@ function SiteCard({ site, counts }) {
         <SiteCounts counts={counts} />
         <Stack gap="xs">
           <LastReport at={site.lastReportAt} />
-          {site.alertHours && (
-            <FactLine icon="time-outline">Alerts: {describeAlertHours(site.alertHours)}</FactLine>
-          )}
+          {site.alertHours && <FactLine icon="time-outline">{describeAlertHours(site.alertHours)}</FactLine>}
           {!site.alertOnLeave && (
             <FactLine icon="notifications-off-outline" tone="warn">
               Leave alerts are off

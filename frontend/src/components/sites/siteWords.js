@@ -11,16 +11,16 @@ export const timeOfDay = (minutes) => `${twoDigits(Math.floor(minutes / 60))}:${
 
 function describeDays(days) {
   const chosen = WEEK.filter(({ day }) => days.includes(day));
-  if (chosen.length === WEEK.length) return 'Every day';
   const isRun =
     chosen.length > 2 && WEEK.indexOf(chosen.at(-1)) - WEEK.indexOf(chosen[0]) === chosen.length - 1;
   return isRun ? `${chosen[0].short}–${chosen.at(-1).short}` : chosen.map(({ short }) => short).join(', ');
 }
 
-/** "Mon–Fri, 18:00–06:00". */
-export function describeAlertHours({ days, startMin, endMin }) {
+/** "Alerts outside Mon–Fri, 07:00–17:00". */
+export function describeAlertHours({ days, startMin, endMin, except }) {
   const span = startMin === 0 && endMin === 0 ? 'all day' : `${timeOfDay(startMin)}–${timeOfDay(endMin)}`;
-  return `${describeDays(days)}, ${span}`;
+  const when = days.length === WEEK.length ? span : `${describeDays(days)}, ${span}`;
+  return except ? `Alerts outside ${when}` : `Alerts ${when}`;
 }
 
 /** "6 corners · 1.2 ha". */

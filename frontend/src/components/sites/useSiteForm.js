@@ -44,10 +44,8 @@ export function useSiteForm(site) {
     defaults,
     save: (firebase, values) =>
       saveSite(firebase, site ? { id: site.id, ...editsIn(values) } : { draftId, ...values }),
-    onSaved(_, { name }) {
-      announce(`${name} saved`);
-      navigation.goBack();
-    },
+    savedMessage: ({ name }) => `“${name}” ${site ? 'saved' : 'added'}`,
+    onSaved: () => navigation.goBack(),
   });
 
   function closeEditor() {
@@ -64,7 +62,7 @@ export function useSiteForm(site) {
 
   const deletion = useAction(async (firebase) => {
     const agreed = await confirm({
-      title: `Delete ${site.name}?`,
+      title: `Delete “${site.name}”?`,
       message:
         'Picket stops watching this boundary. Assets inside it show as Off site, with no alert. Past alerts stay.',
       confirmLabel: 'Delete',
@@ -72,7 +70,7 @@ export function useSiteForm(site) {
     });
     if (!agreed) return;
     await deleteSite(firebase, site.id);
-    announce(`${site.name} deleted`);
+    announce(`“${site.name}” deleted`);
     setDeleted(true);
   }, "Couldn't delete, retry");
 

@@ -2,7 +2,6 @@ import { countOf, recordIdSchema, tagDeletionImpact } from '@picket/core';
 import { useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { askForTagHolders, deleteTag } from '../../api/tags';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useLive } from '../../hooks/useLive';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useColors } from '../../theme';
@@ -41,7 +40,6 @@ function Impact({ impact }) {
 
 /** Says who will lose sight of what, then deletes. Mount it to open it, so that it asks the server afresh. */
 export default function DeleteTagSheet({ tag, assets, onClose }) {
-  const announce = useAnnounce();
   const colors = useColors();
   // Kept as they were, or the figures would count down while the tag comes off.
   const [assetsBefore] = useState(assets);
@@ -50,10 +48,8 @@ export default function DeleteTagSheet({ tag, assets, onClose }) {
     schema: recordIdSchema,
     defaults: { id: tag.id },
     save: deleteTag,
-    onSaved() {
-      onClose();
-      announce(`“${tag.name}” is deleted`);
-    },
+    savedMessage: () => `“${tag.name}” deleted`,
+    onSaved: onClose,
     failureMessage: "Couldn't delete, retry",
   });
   return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTags } from '../../context/OrgDataContext';
 import { useMember } from '../../context/SessionContext';
 import { usePendingDeletions } from '../../hooks/useTeam';
-import { Banner, BlankSlate, CardList, SearchField } from '../ui';
+import { Banner, CardList, NoMatches, SearchField } from '../ui';
 import MemberCard from './MemberCard';
 
 const byRoleThenName = (a, b) =>
@@ -31,11 +31,10 @@ export default function MemberList({ members, onOpen, onInvite }) {
         <SearchField label="Search name, role or tag" value={search} onChange={setSearch} />
       }
       ListEmptyComponent={
-        <BlankSlate
-          icon="search"
-          tone="quiet"
-          title="Nobody matches"
+        <NoMatches
+          what="members"
           message="Try another name, email, role or tag."
+          onClear={() => setSearch('')}
         />
       }
       ListFooterComponent={

@@ -2,7 +2,7 @@ import { foldText } from '@picket/core';
 import { useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import Icon from './Icon';
+import RadioRow from './RadioRow';
 import Row from './Row';
 import SearchField from './SearchField';
 import Sheet from './Sheet';
@@ -41,16 +41,8 @@ export default function OptionSheet({ options, value, onChange, onClose, ...shee
 
   function renderOption({ item: { value: optionValue, onPress, ...row } }) {
     if (onPress) return <Row trailing={null} {...row} onPress={() => choose(onPress)} />;
-    const chosen = optionValue === value;
-    const tick = chosen ? <Icon name="checkmark" tone="brand" size={22} /> : null;
     return (
-      <Row
-        role="radio"
-        aria-checked={chosen}
-        trailing={tick}
-        {...row}
-        onPress={() => choose(() => onChange(optionValue))}
-      />
+      <RadioRow chosen={optionValue === value} {...row} onPress={() => choose(() => onChange(optionValue))} />
     );
   }
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { space } from '../../theme';
+import { space, TITLE_BAR_HEIGHT } from '../../theme';
 import RoundButton from './RoundButton';
 import Words from './Words';
 
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    minHeight: 60,
+    minHeight: TITLE_BAR_HEIGHT,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

@@ -4,7 +4,6 @@ import AssetGate from '../../components/assets/AssetGate';
 import BeaconFields from '../../components/assets/BeaconFields';
 import TagPicker from '../../components/tags/TagPicker';
 import { FormField, Page, SaveBar, Section, Stack } from '../../components/ui';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useAssetForm } from '../../hooks/useAssetForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
@@ -21,11 +20,7 @@ function renderTags({ field, fieldState }) {
 }
 
 function AssetForm({ asset, onClose }) {
-  const announce = useAnnounce();
-  const form = useAssetForm(asset, (_result, { name }) => {
-    announce(`${asset ? 'Saved' : 'Added'} “${name}”`);
-    onClose();
-  });
+  const form = useAssetForm(asset, () => onClose());
   useLeaveGuard(form.unsaved);
 
   return (

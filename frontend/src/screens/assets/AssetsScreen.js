@@ -9,8 +9,9 @@ import NoAssets from '../../components/assets/NoAssets';
 import OfflineBar from '../../components/assets/OfflineBar';
 import SelectionActions from '../../components/assets/SelectionActions';
 import SelectionTitle from '../../components/assets/SelectionTitle';
+import SetUpBanner from '../../components/assets/SetUpBanner';
 import ScanningBanner from '../../components/scanning/ScanningBanner';
-import { LoadFailure, LoadingCards, Page, TitleBar } from '../../components/ui';
+import { LoadFailure, LoadingCards, Page, TitleBar, Words } from '../../components/ui';
 import { useAssets } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
 import { useAssetFilters } from '../../hooks/useAssetFilters';
@@ -18,7 +19,6 @@ import { useSelection } from '../../hooks/useSelection';
 import { space } from '../../theme';
 
 function summarize({ items, syncing }, { shown, isFiltered }) {
-  if (items.length === 0) return null;
   const share = isFiltered ? `${formatNumber(shown.length)} of ` : '';
   return `${share}${countOf(items.length, 'asset')}${syncing ? ' · Updating…' : ''}`;
 }
@@ -44,7 +44,6 @@ export default function AssetsScreen({ navigation, route }) {
       ) : (
         <TitleBar
           title="Assets"
-          subtitle={summarize(assets, view)}
           onBack={isPushed ? navigation.goBack : undefined}
           actions={hasAssets && <AssetListActions view={view} onSelect={() => selection.pick([])} />}
         />
@@ -55,7 +54,11 @@ export default function AssetsScreen({ navigation, route }) {
           <AssetSearchBar view={view} order={order} onOrder={setOrder} style={styles.pinned} />
           <AssetList view={view} selection={selection}>
             <ScanningBanner />
+            <SetUpBanner />
             <AssetListFilters view={view} />
+            <Words variant="overline" tone="muted" style={styles.summary}>
+              {summarize(assets, view)}
+            </Words>
           </AssetList>
         </>
       ) : (
@@ -68,4 +71,7 @@ export default function AssetsScreen({ navigation, route }) {
   );
 }
 
-const styles = StyleSheet.create({ pinned: { marginHorizontal: space.lg, marginBottom: space.sm } });
+const styles = StyleSheet.create({
+  pinned: { marginHorizontal: space.lg, marginBottom: space.sm },
+  summary: { paddingHorizontal: space.xs },
+});

@@ -1,13 +1,14 @@
 import { DEVICE_STANDINGS } from '@picket/core';
 import { StyleSheet } from 'react-native';
 import {
-  Banner,
   BlankSlate,
   CardList,
   ChipRail,
   ChoiceChip,
   LoadFailure,
   LoadingCards,
+  NoMatches,
+  OfflineBanner,
   Page,
   SearchField,
 } from '../../components/ui';
@@ -57,25 +58,13 @@ function DeviceList() {
 
   return (
     <>
-      {offline && (
-        <Banner
-          tone="quiet"
-          icon="cloud-offline"
-          title="Offline – this list may be out of date"
-          style={styles.inset}
-        />
-      )}
+      {offline && <OfflineBanner style={styles.inset} />}
       <SearchField label="Search devices" value={search} onChange={setSearch} style={styles.inset} />
       <StandingChips {...devices} />
       {shown.length > 0 ? (
         <CardList data={shown} renderItem={renderDevice} />
       ) : (
-        <BlankSlate
-          icon="search"
-          title="Nothing matches"
-          message="Try a person's name or a phone's model."
-          action={{ kind: 'tinted', label: 'Show all devices', onPress: showAll }}
-        />
+        <NoMatches what="devices" message="Try a person's name or a phone's model." onClear={showAll} />
       )}
     </>
   );

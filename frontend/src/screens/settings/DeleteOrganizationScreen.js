@@ -28,7 +28,7 @@ export default function DeleteOrganizationScreen({ navigation }) {
     async save(firebase, proof) {
       await untilMembershipEnds(session, deleteOrganization(firebase, proof));
       await session.getState().signOut();
-      announce(`${name} is deleted`);
+      announce(`“${name}” deleted`);
     },
     failureMessage: "Couldn't delete, retry",
   });

@@ -3,22 +3,18 @@ import { useController } from 'react-hook-form';
 import { saveOrganization } from '../../api/organization';
 import TimeZoneRow from '../../components/settings/TimeZoneRow';
 import { ActionButton, FieldError, FormField, Page, SaveBar, Section } from '../../components/ui';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useOrganization } from '../../context/SessionContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 export default function OrganizationScreen({ navigation }) {
   const { name, timeZone } = useOrganization();
-  const announce = useAnnounce();
   const form = useSaveForm({
     schema: organizationSchema,
     defaults: { name, timeZone },
     save: saveOrganization,
-    onSaved() {
-      announce('Organization saved');
-      navigation.goBack();
-    },
+    savedMessage: () => 'Organization saved',
+    onSaved: () => navigation.goBack(),
   });
   const { field: zone, fieldState } = useController({ control: form.control, name: 'timeZone' });
   useLeaveGuard(form.unsaved);

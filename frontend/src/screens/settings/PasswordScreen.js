@@ -2,20 +2,16 @@ import { passwordChangeSchema } from '@picket/core';
 import { changePassword } from '../../api/account';
 import { NEW_PASSWORD_FIELD, PASSWORD_FIELD, thenFocus, thenSubmit } from '../../components/auth/fieldKinds';
 import { FormField, Page, SaveBar, Stack, Words } from '../../components/ui';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 export default function PasswordScreen({ navigation }) {
-  const announce = useAnnounce();
   const form = useSaveForm({
     schema: passwordChangeSchema,
     defaults: { password: '', newPassword: '' },
     save: changePassword,
-    onSaved() {
-      announce('Password changed');
-      navigation.goBack();
-    },
+    savedMessage: () => 'Password changed',
+    onSaved: () => navigation.goBack(),
   });
   useLeaveGuard(form.unsaved);
   return (

@@ -5,7 +5,6 @@ import { NAME_FIELD, thenSubmit } from '../../components/auth/fieldKinds';
 import TagChips from '../../components/tags/TagChips';
 import { FormField, Page, Row, SaveBar, Section } from '../../components/ui';
 import { ROLE_LOOKS } from '../../constants/roles';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useMember, useOrganization } from '../../context/SessionContext';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../hooks/useSaveForm';
@@ -14,15 +13,12 @@ import { space } from '../../theme';
 export default function ProfileScreen({ navigation }) {
   const member = useMember();
   const organization = useOrganization();
-  const announce = useAnnounce();
   const form = useSaveForm({
     schema: profileSchema,
     defaults: { name: member.name },
     save: (firebase, profile) => saveProfile(firebase, member, profile),
-    onSaved() {
-      announce('Profile saved');
-      navigation.goBack();
-    },
+    savedMessage: () => 'Profile saved',
+    onSaved: () => navigation.goBack(),
   });
   useLeaveGuard(form.unsaved);
   const hasTags = member.tagIds.length > 0;

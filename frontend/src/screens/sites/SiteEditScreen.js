@@ -1,26 +1,21 @@
 import { useState } from 'react';
 import SiteForm from '../../components/sites/SiteForm';
-import { BlankSlate, LoadFailure, LoadingCards, Page } from '../../components/ui';
+import { Gone, Page } from '../../components/ui';
 import { useSites } from '../../context/OrgDataContext';
 
+/** A site is opened only from its card, so there is nothing left to load. */
 export default function SiteEditScreen({ navigation, route }) {
   const { siteId } = route.params ?? {};
-  const { byId, phase, syncing, offline, error, retry } = useSites();
+  const live = useSites(({ byId }) => byId.get(siteId));
   // The form starts from the site as it was opened, so that a live change never replaces what was typed.
   const [opened, setOpened] = useState();
-  if (opened?.id !== siteId && byId.has(siteId)) setOpened(byId.get(siteId));
+  if (live && opened?.id !== siteId) setOpened(live);
 
   if (!siteId) return <SiteForm />;
   if (opened?.id === siteId) return <SiteForm key={siteId} site={opened} />;
-
-  function absence() {
-    if (phase === 'failed' || offline) return <LoadFailure what="this site" error={error} onRetry={retry} />;
-    if (phase === 'loading' || syncing) return <LoadingCards count={3} />;
-    return <BlankSlate icon="trash-outline" tone="quiet" title="This site has been deleted" />;
-  }
   return (
     <Page title="Edit site" onBack={navigation.goBack}>
-      {absence()}
+      <Gone icon="shapes" title="This site has been deleted" onBack={navigation.goBack} />
     </Page>
   );
 }

@@ -9,6 +9,7 @@ import {
   CardList,
   LoadFailure,
   LoadingCards,
+  NoMatches,
   Page,
   RoundButton,
   SearchField,
@@ -40,7 +41,7 @@ export default function SitesScreen({ navigation }) {
     }
     const wanted = foldText(search.trim());
     const shown = wanted ? sites.items.filter(({ name }) => foldText(name).includes(wanted)) : sites.items;
-    if (shown.length === 0) return <BlankSlate icon="search" tone="quiet" title="Nothing matches" />;
+    if (shown.length === 0) return <NoMatches what="sites" onClear={() => setSearch('')} />;
     return (
       <CardList data={shown} renderItem={({ item }) => <SiteCard site={item} counts={countsAt(item.id)} />} />
     );

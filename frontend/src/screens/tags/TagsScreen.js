@@ -10,6 +10,7 @@ import {
   Banner,
   BlankSlate,
   CardList,
+  NoMatches,
   OptionSheet,
   Page,
   SearchField,
@@ -78,7 +79,7 @@ export default function TagsScreen({ navigation }) {
           <CardList
             data={tags.items.filter(({ name }) => foldText(name).includes(foldText(search.trim())))}
             ListHeaderComponent={head}
-            ListEmptyComponent={<BlankSlate icon="search" tone="quiet" title="Nothing matches" />}
+            ListEmptyComponent={<NoMatches what="tags" onClear={() => setSearch('')} />}
             renderItem={({ item }) => (
               <TagCard
                 tag={item}

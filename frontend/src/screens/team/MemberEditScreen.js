@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { updateMember } from '../../api/team';
 import AccessFields from '../../components/team/AccessFields';
 import PersonPanel from '../../components/team/PersonPanel';
-import { ActionButton, BlankSlate, Page, SaveBar, WhenLoaded } from '../../components/ui';
-import { useAnnounce } from '../../context/FeedbackContext';
+import { ActionButton, Gone, Page, SaveBar, WhenLoaded } from '../../components/ui';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useMemberRemoval } from '../../hooks/useMemberRemoval';
 import { useNow } from '../../hooks/useNow';
@@ -20,17 +19,14 @@ const changesTo = (opened, { userId, role, tagIds }) => ({
 });
 
 function MemberForm({ member, onDone }) {
-  const announce = useAnnounce();
   const joined = useNow((now) => elapsedSince(member.joinedAt, now));
   const [opened] = useState({ userId: member.userId, role: member.role, tagIds: member.tagIds });
   const form = useSaveForm({
     schema: memberSchema,
     defaults: opened,
     save: (firebase, values) => updateMember(firebase, changesTo(opened, values)),
-    onSaved() {
-      announce('Access saved');
-      onDone();
-    },
+    savedMessage: () => 'Access saved',
+    onSaved: onDone,
   });
   const removal = useMemberRemoval(member, onDone);
   useLeaveGuard(form.unsaved && !removal.busy);
@@ -58,7 +54,7 @@ export default function MemberEditScreen({ navigation, route }) {
   return (
     <Page title="Member" onBack={navigation.goBack}>
       <WhenLoaded what="this member" sources={[members]}>
-        <BlankSlate icon="person-remove" tone="quiet" title="No longer on the team" />
+        <Gone icon="person-remove" title="No longer on the team" onBack={navigation.goBack} />
       </WhenLoaded>
     </Page>
   );

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import JoinCodeList from '../../components/team/JoinCodeList';
 import MemberList from '../../components/team/MemberList';
-import { ActionButton, Banner, Page, Segments, Stack, WhenLoaded } from '../../components/ui';
+import { ActionButton, OfflineBanner, Page, Segments, Stack, WhenLoaded } from '../../components/ui';
 import { useJoinCodes, useMembers } from '../../hooks/useTeam';
 import { space } from '../../theme';
 
@@ -26,9 +26,7 @@ export default function TeamScreen({ navigation }) {
     >
       <WhenLoaded what="the team" sources={[members, joinCodes]}>
         <Stack gap="sm" style={styles.head}>
-          {members.offline && (
-            <Banner tone="warn" icon="cloud-offline" title="Offline – this may be out of date" />
-          )}
+          {members.offline && <OfflineBanner />}
           <Segments label="Show" options={VIEWS} value={view} onChange={setView} />
         </Stack>
         {view === 'members' ? (
