@@ -93,6 +93,11 @@ describe('alert hours', () => {
     expect(inWords(log.upload(seen(0, minute(500))).alerts)).toEqual(['returned A']);
   });
 
+  test('do not put off the reminder of a loss that happened within them', () => {
+    const log = after([0, 900, 0, 900], { ...A, alertHours: hours([1], 8, 10.25) });
+    expect(inWords(runFollowUp(log, 16).reminders)).toEqual(['left A']);
+  });
+
   test('owe nothing for what is back before they begin', () => {
     expect(nextFollowUpAt(after([0, 900, 0], guarded))).toBeNull();
   });

@@ -166,6 +166,29 @@ describe('time', () => {
       expect(inWords(log.movements.filter(({ reportedLate }) => reportedLate))).toEqual(expected);
     });
 
+    const SHORT_TRIPS = [
+      ['just past the gate', [0, 130, 0]],
+      ['first heard outside', [130, 0]],
+      ['on foot', [0, 28, 56, 84, 112, 140, 168, 140, 112, 84, 56, 28]],
+      ['to the other side of the fence', [90, ...Array(18).fill(125), ...Array(18).fill(75)]],
+    ];
+
+    test.each(SHORT_TRIPS)('finds a trip %s as a timely one would, once', (_what, stops) => {
+      const trip = stops.map((eastM, i) => seen(eastM, second(600 + 10 * i)));
+      const timely = inA().upload(...trip).movements;
+      const log = inA()
+        .upload(seen(0, minute(60)))
+        .upload(...trip)
+        .upload(...trip);
+      expect(inWords(timely)).toEqual(['left A', 'returned A']);
+      expect(log.movements).toEqual(timely.map((movement) => ({ ...movement, reportedLate: true })));
+    });
+
+    test('makes no trip of drift', () => {
+      const log = inA().upload(seen(80, minute(1)), seen(80, minute(60)));
+      expect(log.upload(...late([80, 130, 80])).upload(...late([130, 80])).movements).toEqual([]);
+    });
+
     test('invents no departure before the asset was ever seen on site', () => {
       expect(
         tracker()

@@ -91,6 +91,16 @@ test('sending uploads again, at once or later, changes nothing', () => {
   });
 });
 
+test('nor does sending again uploads that first came late', () => {
+  check(anySites, withShuffle(anyUploads), (sites, [, uploads]) => {
+    const twice = send(
+      sites,
+      uploads.flatMap((upload) => [upload, upload]),
+    );
+    expect(twice.movements).toEqual(send(sites, uploads).movements);
+  });
+});
+
 test('in whatever order uploads arrive, each site is left and entered by turns', () => {
   check(anySites, withShuffle(anyUploads), (sites, [, uploads]) => {
     const movements = send(sites, uploads).movements.toSorted((a, b) => a.at - b.at);

@@ -1,8 +1,7 @@
 // Sightings older than the newest one never change the status, but may hold a trip that nobody else reported.
-import { distanceM } from '../geo/points.js';
-import { hasDriftGuard, isPlain, metresAcross } from './drift.js';
+import { alwaysDecides } from './drift.js';
 import { boundariesBetween, boundaryOf, cross, followFix, placeAt } from './place.js';
-import { spotSlackM } from './trail.js';
+import { extendTrail, isNewStep, startTrail } from './trail.js';
 
 const CROSSINGS_KEPT = 12;
 
@@ -20,24 +19,22 @@ function siteIdsAt(index, { place, crossings }, time) {
     .reduceRight(cross, place.siteIds);
 }
 
-/** True only for a fix that would have decided in any state, so that one which is sent again starts nothing. */
-function mustHaveCrossed(boundary, previous, fix) {
-  if (!hasDriftGuard(boundary.site)) return true;
-  const startedClear = previous && metresAcross(boundary, previous) < -previous.accuracyM;
-  const leastMovedM = startedClear ? distanceM(previous, fix) - spotSlackM(previous) : 0;
-  return isPlain(boundary, fix, metresAcross(boundary, fix), leastMovedM);
-}
-
-function beginTrip(index, state, previous, fix) {
+/**
+ * A doubtful fix that is sent again must not be weighed twice. So up to the last time that the asset's
+ * place was in doubt, only a fix that always decides begins a trip.
+ */
+function beginTrip(index, state, { previous, trail }, fix) {
   const homeIds = siteIdsAt(index, state, fix.seenAt);
-  const isNews = boundariesBetween(homeIds, index.idsAround(fix)).some((siteId) =>
-    mustHaveCrossed(boundaryOf(index, homeIds, siteId), previous, fix),
+  const unweighed = state.place.doubts.length === 0 && fix.seenAt > state.doubtedUntil;
+  const isNews = boundariesBetween(homeIds, index.idsAround(fix)).some(
+    (siteId) => unweighed || alwaysDecides(boundaryOf(index, homeIds, siteId), fix),
   );
   if (!isNews) return null;
   // Before the first sighting that came in time, only the late ones can say where the asset started.
   const wasHome = previous && boundariesBetween(homeIds, index.idsAround(previous)).length === 0;
   if (fix.seenAt < state.firstSeenAt && !wasHome) return null;
-  return { homeIds, endsBy: state.lastSeenAt, place: placeAt(homeIds, previous ?? fix), crossings: [] };
+  const place = { ...placeAt(homeIds, previous ?? fix), trail };
+  return { homeIds, endsBy: state.lastSeenAt, place, crossings: [] };
 }
 
 /** A trip goes on until a crossing that someone else reported, or the sighting that made it late. */
@@ -70,18 +67,24 @@ export function findLateTrips(index, state, late, next) {
     trip = advance(index, trip, fix);
     if (!isWhole(trip)) return;
     crossings.push(...trip.crossings);
-    trip = null;
+    trip = trip.place.doubts.length > 0 ? { ...trip, crossings: [] } : null;
   };
 
-  // A lone late fix is everyday overlap between phones, and must not cost a write or end a backlog's trip.
+  // A lone late fix is everyday overlap between phones, and must not cost a write.
   const resumes = trip && goesOn(index, state, trip, late[0]);
-  if (late.length === 1 && !resumes) return { crossings, lateTrip: trip };
+  const repeats = trip?.seenAt === late.at(-1).seenAt;
+  if (repeats || (late.length === 1 && !resumes)) return { crossings, lateTrip: trip };
 
+  let trail = startTrail(state.place.trail.findLast(({ seenAt }) => seenAt < late[0].seenAt) ?? late[0]);
   late.forEach((fix, i) => {
     if (fix.seenAt <= knownSince) return;
-    if (!trip || !goesOn(index, state, trip, fix)) trip = beginTrip(index, state, late[i - 1], fix);
+    if (!trip || !goesOn(index, state, trip, fix))
+      trip = beginTrip(index, state, { previous: late[i - 1], trail }, fix);
     if (trip) follow(fix);
+    if (isNewStep(trail, fix)) trail = extendTrail(trail, fix);
   });
   if (trip && next && goesOn(index, state, { ...trip, endsBy: next.seenAt }, next)) follow(next);
-  return { crossings, lateTrip: next ? null : trip };
+  // Late fixes that tell nothing new leave another backlog's trip waiting.
+  const waiting = resumes || crossings.length > 0 ? null : state.lateTrip;
+  return { crossings, lateTrip: (next ? null : trip) ?? waiting };
 }

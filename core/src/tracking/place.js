@@ -2,9 +2,10 @@
 //   siteIds   the sites that it is in, smallest first
 //   settled   the last position that agreed with all of them
 //   trail     see trail.js
+//   nearestM  the least earshot at any waypoint so far
 //   doubts    the boundaries that later fixes dispute, each with the position settled before the dispute
 import { unique } from '../lists.js';
-import { freshDoubt, weighFix } from './drift.js';
+import { earshotM, freshDoubt, weighFix } from './drift.js';
 import { addsNothingTo, extendTrail, isNewStep, startTrail } from './trail.js';
 
 export const positionOf = ({ lat, lng, accuracyM }) => ({ lat, lng, accuracyM });
@@ -26,6 +27,7 @@ export const placeAt = (siteIds, fix) => ({
   siteIds,
   settled: positionOf(fix),
   trail: startTrail(fix),
+  nearestM: earshotM(fix),
   doubts: [],
 });
 
@@ -38,7 +40,7 @@ function settledSiteIds(index, settled, doubts) {
 }
 
 /** The place under the sites as they are now drawn. It follows from positions alone, so needs no version. */
-export function placeAgain(index, { siteIds: earlierIds, settled, trail, doubts: earlier }) {
+export function placeAgain(index, { siteIds: earlierIds, settled, trail, nearestM, doubts: earlier }) {
   const standing = earlier.filter(({ siteId }) => index.byId.has(siteId));
   const siteIds = settledSiteIds(index, settled, standing);
   const redrawn = boundariesBetween(earlierIds, siteIds);
@@ -46,7 +48,7 @@ export function placeAgain(index, { siteIds: earlierIds, settled, trail, doubts:
   const doubts = standing.map((doubt) =>
     redrawn.includes(doubt.siteId) ? { ...doubt, ...freshDoubt(trail) } : doubt,
   );
-  return { place: { siteIds, settled, trail, doubts }, redrawn };
+  return { place: { siteIds, settled, trail, nearestM, doubts }, redrawn };
 }
 
 export const cross = (siteIds, { type, siteId }) =>
@@ -62,7 +64,7 @@ function weighBoundaries(index, place, fix) {
       settled: place.settled,
       ...freshDoubt(place.trail),
     };
-    const { crossed, doubt } = weighFix(boundary, before, place.trail, fix);
+    const { crossed, doubt } = weighFix(boundary, before, place, fix);
     return { siteId, type: boundary.inside ? 'left' : 'returned', before, crossed, doubt };
   });
 }
@@ -94,6 +96,7 @@ export function followFix(index, place, fix) {
         crossings.length > 0 ? index.smallestFirst(crossings.reduce(cross, place.siteIds)) : place.siteIds,
       settled: settles ? positionOf(fix) : place.settled,
       trail: stepped ? extendTrail(place.trail, fix) : place.trail,
+      nearestM: stepped ? Math.min(place.nearestM, earshotM(fix)) : place.nearestM,
       doubts,
     },
     crossings,

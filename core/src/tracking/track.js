@@ -19,6 +19,7 @@ const NEVER_SEEN = {
   crossings: [],
   marks: [],
   lateTrip: null,
+  doubtedUntil: 0,
 };
 
 /** Oldest first. Of several at one instant the most accurate stands for all, whatever their order. */
@@ -55,6 +56,7 @@ function takeLate({ index }, result, late, next) {
   const { state } = result;
   const { crossings, lateTrip } = findLateTrips(index, state, late, next);
   result.worthStoring ||= crossings.length > 0 || lateTrip?.seenAt !== state.lateTrip?.seenAt;
+  state.doubtedUntil = Math.max(state.doubtedUntil, crossings.at(-1)?.at ?? 0);
   result.movements.push(
     ...crossings.map((crossing) => ({ ...crossing, heldBack: null, reportedLate: true })),
   );
@@ -66,6 +68,7 @@ function takeTimely({ index, timeZone }, result, fix) {
   const { place, crossings, notable } = state.place
     ? followFix(index, state.place, fix)
     : { place: placeAt(index.idsAround(fix), fix), crossings: [], notable: true };
+  if (state.place?.doubts.length > 0) state.doubtedUntil = fix.seenAt;
   moveTo(state, place);
   state.firstSeenAt ??= fix.seenAt;
   state.lastSeenAt = fix.seenAt;
