@@ -16,13 +16,17 @@ service cloud.firestore {
       return text is string && text.size() <= 80 && text.matches('[^\\pZ\\p{Cc}]+( [^\\pZ\\p{Cc}]+)*');
     }
 
-    // Tokens are added by the server, which ties each to one device, so that revoking it ends its pushes.
+    // Rules cannot loop, so the tokens are checked as one text.
+    function arePushTokens(tokens) {
+      let text = tokens.join(' ');
+      return tokens.size() <= 20 && text.size() <= 8192 && text.split(' ') == tokens
+        && text.matches('([!-~]*[!-9;-~]( |$))+');
+    }
+
     function isProfileEdit(before, after) {
       return after.diff(before).affectedKeys().hasOnly(['name', 'pushTokens'])
         && isName(after.name)
-        && after.pushTokens is list
-        && after.pushTokens.size() <= before.pushTokens.size()
-        && before.pushTokens.hasAll(after.pushTokens);
+        && (after.pushTokens in [before.pushTokens, []] || arePushTokens(after.pushTokens));
     }
 
     match /accounts/{userId} {

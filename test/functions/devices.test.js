@@ -122,6 +122,21 @@ describe('a push token', () => {
     expect(await tokensOf(staff)).toEqual([]);
   });
 
+  test('is saved for each of a crew that enrols at once', async () => {
+    const { addMember, enrol, tokensOf } = await setUp();
+    const crew = await Promise.all(Array.from({ length: 40 }, () => addMember()));
+    const tokens = crew.map(newToken);
+    await Promise.all(crew.map(async (member, i) => (await enrol(member)).saveToken(tokens[i])));
+    expect((await Promise.all(crew.map(tokensOf))).flat()).toEqual(tokens);
+  });
+
+  test('that a phone wrote without the server ends when the phone is revoked', async () => {
+    const { org, admin, staff, phone, tokensOf } = await setUp();
+    await org.members.doc(staff.userId).update({ pushTokens: [newToken()] });
+    await admin.call('revokeDevice', { deviceId: phone.deviceId });
+    expect(await tokensOf(staff)).toEqual([]);
+  });
+
   test('follows a shared phone to its next user, and a late goodbye does not take it back', async () => {
     const [first, second] = [await setUp(), await setUp()];
     const token = newToken();

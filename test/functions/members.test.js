@@ -79,6 +79,15 @@ test('removal revokes the codes that would let someone back in, and no others', 
   expect(await isRevoked(another)).toBe(true);
 });
 
+test('demoting an admin revokes the codes that they could read, and no other change does', async () => {
+  const code = await createJoinCode(admin, { role: 'admin' });
+  const { userId } = await addMember({ role: 'manager' });
+  for (const role of ['staff', 'admin', 'admin']) await admin.call('updateMember', { userId, role });
+  expect(await isRevoked(code)).toBe(false);
+  await admin.call('updateMember', { userId, role: 'manager' });
+  expect(await isRevoked(code)).toBe(true);
+});
+
 test('a revoked phone stays shut out when its owner leaves and comes back', async () => {
   const sam = await addMember();
   const lostPhone = { deviceId: randomUUID(), platform: 'ios' };

@@ -187,15 +187,22 @@ describe('their own member record', () => {
     { name: 'Two\nlines' },
     { name: 7 },
     { name: deleteField() },
-    { pushTokens: ['ios:another'] },
+    { pushTokens: ['ios:'] },
+    { pushTokens: ['ios:a', ''] },
+    { pushTokens: ['ios:a b'] },
+    { pushTokens: [7] },
+    { pushTokens: [{ token: 'ios:a' }] },
+    { pushTokens: [...'abcdefghijklmnopqrstu'] },
     { pushTokens: '' },
   ])('%j is refused', async (change) => {
     expect(await edit(change)).toBe(false);
   });
 
-  test('a member may drop a push token', async () => {
-    await world.org.members.doc(owner.userId).update({ pushTokens: ['ios:a', 'ios:b'] });
-    expect(await edit({ pushTokens: ['ios:b'] })).toBe(true);
+  test('a member may add and drop push tokens of a sensible length', async () => {
+    for (const pushTokens of [['ios:a', 'android:b:c-d'], ['ios:a'], []]) {
+      expect(await edit({ pushTokens })).toBe(true);
+    }
+    expect(await edit({ pushTokens: ['x'.repeat(9000)] })).toBe(false);
   });
 });
 

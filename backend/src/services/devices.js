@@ -5,7 +5,7 @@ import { brokerUserOf, makeSecret, matchSecret, staleCredentials } from './devic
 
 const LAST_SCAN_EVERY_MS = MINUTE_MS;
 
-export async function requireDevice(transaction, org, deviceId) {
+async function requireDevice(transaction, org, deviceId) {
   const device = (await transaction.get(org.devices.doc(deviceId))).data();
   if (!device) throw notFound('That device no longer exists');
   return device;
@@ -76,21 +76,31 @@ export async function rotateDevice({ db, org, log }, { deviceId }) {
   return { credVersion };
 }
 
+/** Members may write tokens that no device vouches for, and a revoked phone must not keep one of those. */
+async function tokensAfterRevoking(transaction, org, member, deviceId) {
+  const devices = await transaction.get(org.devices.where('userId', '==', member.id));
+  const vouched = devices.docs.filter(({ id }) => id !== deviceId).map((other) => other.get('pushToken'));
+  return member.get('pushTokens').filter((token) => vouched.includes(token));
+}
+
 function endDevice({ db, org, now }, deviceId, { refuseSignIn }) {
   return db.runTransaction(async (transaction) => {
     const device = await requireDevice(transaction, org, deviceId);
     const member = await transaction.get(org.members.doc(device.userId));
+    if (member.exists && refuseSignIn) {
+      transaction.update(member.ref, {
+        pushTokens: await tokensAfterRevoking(transaction, org, member, deviceId),
+        revokedSignIns: FieldValue.arrayUnion(device.authTime),
+      });
+    } else if (member.exists) {
+      transaction.update(member.ref, { pushTokens: FieldValue.arrayRemove(device.pushToken) });
+    }
     transaction.update(org.deviceSecrets.doc(deviceId), { state: 'revoked' });
     transaction.update(org.devices.doc(deviceId), {
       revoked: true,
       awaitingCredentials: false,
       pushToken: null,
       signedOutAt: device.signedOutAt ?? Timestamp.fromMillis(now),
-    });
-    if (!member.exists) return;
-    transaction.update(member.ref, {
-      pushTokens: member.get('pushTokens').filter((token) => token !== device.pushToken),
-      ...(refuseSignIn && { revokedSignIns: FieldValue.arrayUnion(device.authTime) }),
     });
   });
 }

@@ -1,7 +1,8 @@
 import { randomInt } from 'node:crypto';
-import { DAY_MS, JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH } from '@picket/core';
+import { DAY_MS, JOIN_CODE_ALPHABET, JOIN_CODE_LENGTH, openCodesKnownTo } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { notFound } from '../errors.js';
+import { requireStillAdmin } from './accounts.js';
 import { requireTags } from './tags.js';
 
 const randomCharacter = () => JOIN_CODE_ALPHABET[randomInt(JOIN_CODE_ALPHABET.length)];
@@ -29,6 +30,7 @@ export async function createJoinCode(ctx, { draftId = null, role, tagIds, expire
   const { db, org, now } = ctx;
   const freshCode = await unusedCode(db);
   return db.runTransaction(async (transaction) => {
+    await requireStillAdmin(ctx, transaction);
     await requireTags(ctx, tagIds, transaction);
     const earlierTry =
       draftId && (await transaction.get(org.joinCodes.where('draftId', '==', draftId))).docs[0];
@@ -49,6 +51,14 @@ export async function createJoinCode(ctx, { draftId = null, role, tagIds, expire
     });
     return { code: freshCode };
   });
+}
+
+/** Stages the revoking of the codes that a member could join again with, after the transaction's other reads. */
+export async function revokeCodesKnownTo({ org, now }, transaction, member) {
+  const unexpired = await transaction.get(org.joinCodes.where('expiresAt', '>', Timestamp.fromMillis(now)));
+  for (const { code } of openCodesKnownTo(member, unexpired.docs.map(joinCodeFrom), now)) {
+    transaction.update(org.joinCodes.doc(code), { revoked: true });
+  }
 }
 
 export async function revokeJoinCode({ org }, { code }) {

@@ -1,10 +1,11 @@
-import { anotherAdminStays, NEEDS_AN_ADMIN, openCodesKnownTo } from '@picket/core';
+import { anotherAdminStays, hasRole, NEEDS_AN_ADMIN } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { accountRef } from '../db/refs.js';
-import { blocked, forbidden, notFound } from '../errors.js';
+import { blocked, notFound } from '../errors.js';
+import { requireStillAdmin } from './accounts.js';
 import { revokeDevicesOf } from './devices.js';
 import { stageJob } from './jobs.js';
-import { joinCodeFrom } from './joinCodes.js';
+import { revokeCodesKnownTo } from './joinCodes.js';
 import { requireTags } from './tags.js';
 
 /** Stages a membership and gives its record. The commit fails if the user already has one anywhere. */
@@ -45,12 +46,6 @@ export async function isLastAdmin({ org }, transaction, member) {
   );
 }
 
-/** Asked again inside the transaction: an admin demoted a moment ago must not get a last change in. */
-async function requireStillAdmin({ org, user }, transaction) {
-  const caller = await transaction.get(org.members.doc(user.id));
-  if (caller.get('role') !== 'admin') throw forbidden('Only an admin can do that');
-}
-
 export async function updateMember(ctx, { userId, role, tagIds }) {
   await ctx.db.runTransaction(async (transaction) => {
     const member = await requireMember(ctx, transaction, userId);
@@ -60,6 +55,7 @@ export async function updateMember(ctx, { userId, role, tagIds }) {
     }
     await requireStillAdmin(ctx, transaction);
     await requireTags(ctx, tagIds ?? [], transaction);
+    if (!hasRole(change, member.role)) await revokeCodesKnownTo(ctx, transaction, member);
     transaction.update(ctx.org.members.doc(userId), change);
   });
 }
@@ -78,12 +74,9 @@ export const signOutFormerMemberJob = {
  * undo it. Await the returned function after the commit: it signs their phones out.
  */
 export async function stageDeparture(ctx, transaction, member) {
-  const { db, org, now } = ctx;
+  const { db, org } = ctx;
   const { userId, revokedSignIns } = member;
-  const unexpired = await transaction.get(org.joinCodes.where('expiresAt', '>', Timestamp.fromMillis(now)));
-  for (const { code } of openCodesKnownTo(member, unexpired.docs.map(joinCodeFrom), now)) {
-    transaction.update(org.joinCodes.doc(code), { revoked: true });
-  }
+  await revokeCodesKnownTo(ctx, transaction, member);
   transaction.delete(org.members.doc(userId));
   transaction.delete(accountRef(db, userId));
   // Says where their name remains, should they ask for deletion later.
