@@ -25,6 +25,16 @@ describe('Unknown', () => {
     expect(await yards.alerts()).toEqual([]);
   });
 
+  test('is set in every organization', async () => {
+    const saw = await (await createYards(yards.backend)).addAsset();
+    await saw.see(900, minute(0));
+    await yards.runSchedule('markStaleAssets', minute(31));
+    expect([await drill.read(), await saw.read()]).toMatchObject([
+      { status: 'unknown' },
+      { status: 'unknown' },
+    ]);
+  });
+
   test('does not hide a theft overnight, nor the return', async () => {
     await yards.runSchedule('markStaleAssets', minute(35));
     await drill.see(20_000, minute(NEXT_MORNING));

@@ -16,9 +16,11 @@ export const ORG_COLLECTIONS = [
   'tags',
 ];
 
+export const organizationsIn = (db) => db.collection('orgs');
+
 /** An organization's `id`, its own `doc`, and each of its collections by name. */
 export function orgRefs(db, orgId) {
-  const doc = db.collection('orgs').doc(orgId);
+  const doc = organizationsIn(db).doc(orgId);
   return {
     id: orgId,
     doc,

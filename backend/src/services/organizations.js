@@ -1,13 +1,13 @@
 import { FORMAT_VERSION } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stageCatalogChange } from '../db/catalogVersion.js';
-import { orgRefs } from '../db/refs.js';
+import { organizationsIn, orgRefs } from '../db/refs.js';
 import { placeAssets } from '../jobs/sites.js';
 import { stageJob } from './jobs.js';
 
 /** Stages a new organization and gives its refs. */
 export function stageOrganization({ db, now }, writer, { name, timeZone }) {
-  const org = orgRefs(db, db.collection('orgs').doc().id);
+  const org = orgRefs(db, organizationsIn(db).doc().id);
   writer.create(org.doc, {
     id: org.id,
     name,

@@ -1,10 +1,13 @@
 import { chunk, statusAt, UNKNOWN_AFTER_MS } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
 import { stageIfUnchanged } from '../db/conflicts.js';
+import { organizationsIn, orgRefs } from '../db/refs.js';
 import { reviseAssets } from '../db/trackedAssets.js';
 import { forDueAssets } from './dueAssets.js';
 
 const ASSETS_PER_COMMIT = 500;
+const ORGANIZATIONS_AT_ONCE = 8;
 
 function markUnknown(ctx, found) {
   const isStale = (asset) =>
@@ -17,13 +20,19 @@ function markUnknown(ctx, found) {
   return Promise.all(chunk(found, ASSETS_PER_COMMIT).map((assets) => reviseAssets(ctx, assets, stage)));
 }
 
-/** Sets assets that nobody has heard for 30 minutes to Unknown. Their settled place stays, and nothing is raised. */
-export function markStaleAssets(ctx) {
-  const stale = ctx.db
-    .collectionGroup('assets')
-    .where('status', 'in', ['on_site', 'off_site'])
-    .where('lastSeenAt', '<=', Timestamp.fromMillis(ctx.now - UNKNOWN_AFTER_MS))
+// Not a collection group query: its index would take every company's rising times at one end, where Firestore
+// allows 500 writes a second.
+const staleAssetsOf = ({ db, now }, orgId) =>
+  orgRefs(db, orgId)
+    .assets.where('status', 'in', ['on_site', 'off_site'])
+    .where('lastSeenAt', '<=', Timestamp.fromMillis(now - UNKNOWN_AFTER_MS))
     .orderBy('lastSeenAt')
     .select('lastSeenAt');
-  return forDueAssets(ctx, stale, markUnknown);
+
+/** Sets assets that nobody has heard for 30 minutes to Unknown. Their settled place stays, and nothing is raised. */
+export async function markStaleAssets(ctx) {
+  const { docs } = await organizationsIn(ctx.db).select().get();
+  await pLimit(ORGANIZATIONS_AT_ONCE).map(docs, ({ id }) =>
+    forDueAssets(ctx, staleAssetsOf(ctx, id), markUnknown),
+  );
 }
