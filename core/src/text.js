@@ -3,6 +3,8 @@ const COMBINING_MARKS = /[\u0300-\u036f]/g;
 // Letters that Unicode does not split into a base letter and an accent.
 const PLAIN_LETTERS = { ß: 'ss', ø: 'o', ł: 'l', đ: 'd', æ: 'ae', œ: 'oe', ı: 'i' };
 const UNSPLIT_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+// toLocaleString would build this anew for every number.
+const NUMBERS = new Intl.NumberFormat('en-US');
 
 /** Text as a search compares it: without letter case or accents. */
 export function foldText(text) {
@@ -15,7 +17,7 @@ export function foldText(text) {
     .replace(UNSPLIT_LETTERS, (letter) => PLAIN_LETTERS[letter]);
 }
 
-export const formatNumber = (value) => value.toLocaleString('en-US');
+export const formatNumber = (value) => NUMBERS.format(value);
 
 /** "1 asset", "1,200 assets". */
 export function countOf(count, singular, plural = `${singular}s`) {

@@ -183,3 +183,20 @@ test('a change of tags or role applies without a restart, from no tags to more t
   await expect(offlineBar(page)).toHaveCount(0);
   expect(await storedOnPhone(page)).not.toMatch(/Laptop|Safe/);
 });
+
+test('a list that arrives in slices is whole, and stays live', async ({ page, company }) => {
+  const tagIds = Array.from({ length: 35 }, (_, i) => `tag${i}`);
+  const tools = Array.from({ length: 1001 }, (_, i) => ({ name: `Tool ${i}`, tagIds: ['tag0'] }));
+  const [drillId, toolId] = await stockAssets(company, [
+    { name: 'Drill', tagIds: ['tag0', 'tag34'] },
+    ...tools,
+  ]);
+  await openAs(page, await company.addMember({ tagIds }));
+  await expect(shown(page, '1,002 assets')).toBeVisible();
+
+  // The drill leaves one query and stays in another.
+  await company.org.assets.doc(drillId).update({ name: 'Auger', tagIds: ['tag34'] });
+  await expect(card(page, 'Auger')).toBeVisible();
+  await company.org.assets.doc(toolId).delete();
+  await expect(shown(page, '1,001 assets')).toBeVisible();
+});

@@ -1,4 +1,5 @@
 import '../../dev/localEnvironment.js';
+import { randomUUID } from 'node:crypto';
 import { chunk, LIMITS, MINUTE_MS, offsetBy } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { stageBeaconLinks } from '../../backend/src/db/beaconIndex.js';
@@ -31,7 +32,7 @@ export const seenAfterLeaving = (site, minutes) => ({
 /** Stores many assets quickly, each in a `state` that no journey led to. Gives their ids. */
 export async function stockAssets({ backend, org, admin }, assets) {
   const ctx = backend.context({ org, user: { id: admin.userId } });
-  const records = assets.map(({ state, ...edits }) => ({ id: org.assets.doc().id, edits, state }));
+  const records = assets.map(({ state, ...edits }) => ({ id: randomUUID(), edits, state }));
   for (const some of chunk(records, LIMITS.recordsPerCall)) {
     const batch = ctx.db.batch();
     const links = some.flatMap((record) => stageAsset(ctx, batch, record));

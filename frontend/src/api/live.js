@@ -14,6 +14,8 @@ import {
 export const OFFLINE_AFTER_MS = 2 * SECOND_MS;
 
 const TAGS_PER_QUERY = 30;
+// One upload changes records in many queries of a union, and should cost one render.
+const GATHER_MS = 200;
 const WITH_CONNECTION_STATE = { includeMetadataChanges: true };
 
 export const orgCollection = ({ db }, orgId, ...path) => collection(db, 'orgs', orgId, ...path);
@@ -49,35 +51,60 @@ export function watchDocument(ref, onUpdate, onError) {
 
 /**
  * Reports `{ items, offline }` for the union of some queries, in no set order. An unchanged record stays
- * the same object. Items are absent while offline, since what Firestore gives then may be partial.
+ * the same object. Until the server has answered them all it reports offline, with no items, and after
+ * each answer on the way also `arriving`.
  */
 export function watchQueries(queries, onUpdate, onError, read = toRecord) {
-  const results = queries.map(() => ({ records: new Map(), answered: false, offline: false }));
+  const records = new Map();
+  const parts = queries.map(() => ({ ids: new Set(), answered: false }));
+  const stops = [];
+  let gathering = null;
+
+  const isWhole = () => parts.every(({ answered }) => answered);
 
   function report() {
-    if (results.some((result) => result.offline)) onUpdate({ offline: true });
-    else if (results.every((result) => result.answered)) {
-      const union =
-        results.length === 1 ? results[0].records : new Map(results.flatMap(({ records }) => [...records]));
-      onUpdate({ items: [...union.values()], offline: false });
+    clearTimeout(gathering);
+    gathering = null;
+    onUpdate(isWhole() ? { items: [...records.values()], offline: false } : { offline: true });
+  }
+
+  function gather() {
+    if (isWhole()) gathering ??= setTimeout(report, GATHER_MS);
+  }
+
+  function apply({ ids }, change) {
+    const { id } = change.doc;
+    if (change.type === 'removed') {
+      ids.delete(id);
+      if (!parts.some((part) => part.ids.has(id))) records.delete(id);
+    } else {
+      ids.add(id);
+      records.set(id, read(change.doc));
     }
   }
 
-  const stops = queries.map((each, index) => {
-    const result = results[index];
-    const apply = (snapshot) => {
-      for (const change of snapshot.docChanges()) {
-        if (change.type === 'removed') result.records.delete(change.doc.id);
-        else result.records.set(change.doc.id, read(change.doc));
-      }
-      Object.assign(result, { answered: true, offline: snapshot.metadata.fromCache });
-      report();
-    };
-    return onSnapshot(each, WITH_CONNECTION_STATE, apply, onError);
-  });
+  // In turn, because Firestore takes in all the answers that arrive together without a pause.
+  function listenToNext() {
+    const part = parts[stops.length];
+    function onAnswer(snapshot) {
+      for (const change of snapshot.docChanges()) apply(part, change);
+      const isFollowUp = part.answered && !snapshot.metadata.fromCache && parts.length > 1;
+      part.answered = !snapshot.metadata.fromCache;
+      if (parts[stops.length - 1].answered && stops.length < parts.length) {
+        listenToNext();
+        onUpdate({ offline: true, arriving: true });
+      } else if (isFollowUp) gather();
+      else report();
+    }
+    stops.push(onSnapshot(queries[stops.length], WITH_CONNECTION_STATE, onAnswer, onError));
+  }
 
   if (queries.length === 0) report();
-  return () => stops.forEach((stop) => stop());
+  else listenToNext();
+  return () => {
+    clearTimeout(gathering);
+    stops.forEach((stop) => stop());
+  };
 }
 
 /** Makes every listener ask the server now. Left alone, Firestore waits up to a minute between tries. */

@@ -1,14 +1,7 @@
-import {
-  countByStatus,
-  filterAssets,
-  hasFilters,
-  lastTurnToUnknown,
-  NO_FILTERS,
-  sortAssets,
-} from '@picket/core';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { countByStatus, filterAssets, hasFilters, NO_FILTERS, sortAssets } from '@picket/core';
+import { useCallback, useMemo, useState } from 'react';
 import { useAssets, useSites, useTags } from '../context/OrgDataContext';
-import { useNow } from './useNow';
+import { useStatusTime } from './useStatusTime';
 
 /**
  * The visible assets under one screen's filters. `shown` passes them all; `counts` are by status under all
@@ -19,14 +12,13 @@ export function useAssetFilters({ order = 'name', initial } = {}) {
   const assets = useAssets(({ items }) => items);
   const sitesById = useSites(({ byId }) => byId);
   const tagsById = useTags(({ byId }) => byId);
-  const now = useNow((time) => lastTurnToUnknown(assets, time));
+  const now = useStatusTime(assets);
   const [chosen, setChosen] = useState({ ...NO_FILTERS, ...initial });
 
   // A deleted tag or site has no chip left to switch it off with.
   const tagId = tagsById.has(chosen.tagId) ? chosen.tagId : null;
   const siteId = sitesById.has(chosen.siteId) ? chosen.siteId : null;
-  const search = useDeferredValue(chosen.search);
-  const { status, concern } = chosen;
+  const { search, status, concern } = chosen;
   const filters = { ...chosen, tagId, siteId };
 
   const world = useMemo(() => ({ sitesById, now }), [sitesById, now]);

@@ -29,6 +29,7 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
   const cache = createListCache(storage, owner, name);
   const timers = { offline: createTimer(), retry: createTimer(), store: createTimer() };
   let member = null;
+  let restored = null;
   let stopListener = null;
   let isPutAway = false;
   // While in step with the server, the list is right as of now, however long ago it last changed.
@@ -69,10 +70,17 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
     storeNow();
   }
 
-  function onUpdate({ items, offline }) {
+  /** On a network that leads nowhere a listener can stay silent. A first download may take as long as it needs. */
+  function awaitAnswer() {
+    const { offline } = store.getState();
+    timers.offline.set(() => (offline || syncedAt !== null) && showOffline(), ANSWER_WITHIN_MS);
+  }
+
+  function onUpdate({ items, offline, arriving }) {
     if (offline) {
       loseStep();
-      timers.offline.set(showOffline, store.getState().syncing ? ANSWER_WITHIN_MS : OFFLINE_AFTER_MS);
+      if (arriving) awaitAnswer();
+      else timers.offline.set(showOffline, store.getState().syncing ? ANSWER_WITHIN_MS : OFFLINE_AFTER_MS);
       return;
     }
     timers.offline.cancel();
@@ -105,7 +113,8 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
       stop();
       timers.retry.set(() => listen(failures), retryDelayMs(failures));
     }
-    stopListener = watchOrgList(firebase, { member, name, adopt }, onUpdate, onError);
+    const countHeld = () => restored.then(() => store.getState().items.length);
+    stopListener = watchOrgList(firebase, { member, name, countHeld, adopt }, onUpdate, onError);
   }
 
   function show(records, change) {
@@ -123,12 +132,10 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
 
   /** Waits for a fresh answer from the server, listening again if the listener has ended. */
   function resume() {
-    const { offline } = store.getState();
     isPutAway = false;
     loseStep();
     publish(syncedAt === null ? { phase: 'loading', syncing: true } : { syncing: true });
-    // On a network that leads nowhere a listener can stay silent. A first download may take as long as it needs.
-    timers.offline.set(() => (offline || syncedAt !== null) && showOffline(), ANSWER_WITHIN_MS);
+    awaitAnswer();
     // Staff with no tags have no query, so their only answer comes from starting again.
     const hasNoQuery = name === 'assets' && !seesEverything(member) && member.tagIds.length === 0;
     if (!stopListener || hasNoQuery) listen();
@@ -144,8 +151,9 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
     async open(viewer) {
       member = viewer;
       show(store.getState().items);
+      if (syncedAt === null) restored = restore().catch(console.error);
       resume();
-      if (syncedAt === null) await restore().catch(console.error);
+      await restored;
     },
 
     /** The system may suspend or end the app from here on, without a word to the listener. */

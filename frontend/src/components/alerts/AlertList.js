@@ -33,7 +33,7 @@ export default function AlertList({ folds, onOpen, ...list }) {
       ),
     [onOpen, today],
   );
-  return <CardList data={rows} renderItem={renderRow} windowSize={9} {...list} />;
+  return <CardList data={rows} renderItem={renderRow} {...list} />;
 }
 
 const styles = StyleSheet.create({ day: { paddingHorizontal: space.xs, paddingTop: space.xs } });

@@ -7,9 +7,6 @@ import { space, useColors } from '../../theme';
 import { BlankSlate, CardList, Stack } from '../ui';
 import AssetRow from './AssetRow';
 
-const ROWS_ON_A_SCREEN = 8;
-const SCREENS_MOUNTED = { atRest: 2, scrolling: 7 };
-
 function usePullToRefresh() {
   const syncing = useAssets((assets) => assets.syncing);
   const retry = useAssets((assets) => assets.retry);
@@ -23,29 +20,17 @@ function usePullToRefresh() {
   return { refreshing: pulled, onRefresh };
 }
 
-/** A keystroke replaces every row, so it returns to the top and mounts few rows until the user scrolls. */
-function useScrolling(search) {
-  const ref = useRef(null);
-  const [scrolledSearch, setScrolledSearch] = useState(null);
-  useScrollToTop(ref);
-  useEffect(() => {
-    ref.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [search]);
-
-  return {
-    ref,
-    windowSize: search === scrolledSearch ? SCREENS_MOUNTED.scrolling : SCREENS_MOUNTED.atRest,
-    onScroll: ({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolledSearch(search),
-  };
-}
-
 /** The assets of a `view` from `useAssetFilters`. Children stand above the rows and scroll with them. */
 export default function AssetList({ view, selection: { ids, toggle }, children }) {
   const { navigate } = useNavigation();
   const { fill } = useColors();
   const canSelect = useHasRole('manager');
   const refresh = usePullToRefresh();
-  const scrolling = useScrolling(view.filters.search);
+  const list = useRef(null);
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [view.filters.search]);
 
   const open = useCallback(({ id }) => navigate('AssetDetail', { assetId: id }), [navigate]);
   const select = useCallback(({ id }) => toggle(id), [toggle]);
@@ -61,12 +46,9 @@ export default function AssetList({ view, selection: { ids, toggle }, children }
 
   return (
     <CardList
-      {...scrolling}
-      strictMode
+      ref={list}
       data={view.shown}
       renderItem={renderRow}
-      initialNumToRender={ROWS_ON_A_SCREEN}
-      maxToRenderPerBatch={ROWS_ON_A_SCREEN}
       refreshControl={<RefreshControl tintColor={fill} colors={[fill]} {...refresh} />}
       contentContainerStyle={styles.rows}
       ListHeaderComponent={<Stack gap="sm">{children}</Stack>}

@@ -1,11 +1,11 @@
-import { lastTurnToUnknown, pinsOf } from '@picket/core';
+import { pinsOf } from '@picket/core';
 import { useMemo } from 'react';
-import { useNow } from '../../hooks/useNow';
+import { useStatusTime } from '../../hooks/useStatusTime';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 
 /** A pin for each asset that has a position. A pin turns Unknown by itself. */
 export function usePins(liveAssets) {
   const assets = useWhileFocused(liveAssets);
-  const now = useNow((time) => lastTurnToUnknown(assets, time));
+  const now = useStatusTime(assets);
   return useMemo(() => pinsOf(assets, now), [assets, now]);
 }

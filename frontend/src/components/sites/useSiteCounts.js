@@ -1,7 +1,7 @@
-import { countByStatus, groupBy, homeSiteIdOf, lastTurnToUnknown } from '@picket/core';
+import { countByStatus, groupBy, homeSiteIdOf } from '@picket/core';
 import { useMemo } from 'react';
 import { useAssets } from '../../context/OrgDataContext';
-import { useNow } from '../../hooks/useNow';
+import { useStatusTime } from '../../hooks/useStatusTime';
 import { useWhileFocused } from '../../hooks/useWhileFocused';
 
 const NONE = { on_site: 0, off_site: 0, unknown: 0 };
@@ -13,7 +13,7 @@ const NONE = { on_site: 0, off_site: 0, unknown: 0 };
 export function useSiteCounts() {
   const assets = useWhileFocused(useAssets(({ items }) => items));
   const isReady = useAssets(({ phase }) => phase === 'ready');
-  const now = useNow((time) => lastTurnToUnknown(assets, time));
+  const now = useStatusTime(assets);
   return useMemo(() => {
     const groups = [...groupBy(assets, homeSiteIdOf)];
     const counts = new Map(groups.map(([siteId, held]) => [siteId, countByStatus(held, now)]));
