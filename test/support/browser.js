@@ -9,6 +9,18 @@ const NOT_OURS =
 
 export { expect };
 
+/** A list that gains a browser context's errors and warnings of ours, and its queries with no index. */
+export function collectComplaints(context) {
+  const complaints = [];
+  context.on('request', (request) => complaints.push(...missingIndexesIn(request)));
+  context.on('weberror', (failure) => complaints.push(failure.error().stack));
+  context.on('console', (message) => {
+    if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
+      complaints.push(message.text());
+  });
+  return complaints;
+}
+
 /** Playwright's `test` with a new `company`. A console complaint of ours, or a query with no index, fails it. */
 export const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
@@ -16,13 +28,7 @@ export const test = base.extend({
   company: async ({ backend }, provide) => provide(await createCompany(backend)),
   complaints: [
     async ({ context }, provide) => {
-      const complaints = [];
-      context.on('request', (request) => complaints.push(...missingIndexesIn(request)));
-      context.on('weberror', (failure) => complaints.push(failure.error().stack));
-      context.on('console', (message) => {
-        if (['error', 'warning'].includes(message.type()) && !NOT_OURS.test(message.text()))
-          complaints.push(message.text());
-      });
+      const complaints = collectComplaints(context);
       await provide(complaints);
       expect(complaints).toEqual([]);
     },
