@@ -102,6 +102,23 @@ describe('with no network', () => {
   });
 });
 
+test('a list whose slices keep arriving is not offline, however long they take', async () => {
+  const first = await launch();
+  server.sendSlice();
+  await pass(MINUTE_MS);
+  expect(first.assets()).toMatchObject({ phase: 'loading', offline: false });
+  server.send(BOTH);
+  await pass();
+  first.quit();
+
+  const { assets } = await launch();
+  for (let slice = 0; slice < 8; slice += 1) {
+    await pass(5 * SECOND_MS);
+    server.sendSlice();
+  }
+  expect(assets()).toMatchObject({ items: [DRILL, LAPTOP], syncing: true, offline: false });
+});
+
 test('a failed listener keeps the list and starts again, ever less often', async () => {
   const { assets } = await launchAndSync();
   for (const waitMs of [2000, 4000, 8000]) {

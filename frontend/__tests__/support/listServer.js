@@ -17,6 +17,7 @@ export function playListServer() {
         onUpdate({ items, offline: false });
       }
     },
+    sendSlice: () => listeners.get('assets').onUpdate({ offline: true, arriving: true }),
     lose: () => listeners.forEach(({ onUpdate }) => onUpdate({ offline: true })),
     fail: (name, error) => listeners.get(name).onError(error),
   };
