@@ -51,6 +51,8 @@ test('Acceptance check 10: the only admin cannot become staff', async ({ page, c
   await expect(shown(page, 'Organization needs an admin')).toBeVisible();
   expect((await dataOf(org.members.doc(admin.userId))).role).toBe('admin');
 
+  await createJoinCode(admin);
+  await expect(page.getByText(/^Saving revokes \w{4}-\w{4}/)).toBeVisible();
   await company.addMember({ role: 'admin' });
   await button(page, 'Save').click();
   await expect(shown(page, 'Staff at Test Works')).toBeVisible();

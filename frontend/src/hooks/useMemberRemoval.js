@@ -3,6 +3,7 @@ import { removeMember } from '../api/team';
 import { useAnnounce, useConfirm } from '../context/FeedbackContext';
 import { useMember } from '../context/SessionContext';
 import { useAction } from './useAction';
+import { useNow } from './useNow';
 import { useJoinCodes } from './useTeam';
 
 function describeRemoval(isYou, codes) {
@@ -18,6 +19,7 @@ function describeRemoval(isYou, codes) {
 export function useMemberRemoval(member, onRemoved) {
   const isYou = useMember().userId === member.userId;
   const joinCodes = useJoinCodes();
+  const codes = openCodesKnownTo(member, joinCodes.items, useNow());
   const confirm = useConfirm();
   const announce = useAnnounce();
   const { run, busy } = useAction(async (firebase) => {
@@ -29,12 +31,12 @@ export function useMemberRemoval(member, onRemoved) {
   async function ask() {
     const agreed = await confirm({
       title: isYou ? 'Leave the team?' : `Remove ${member.name}?`,
-      message: describeRemoval(isYou, openCodesKnownTo(member, joinCodes.items, Date.now())),
+      message: describeRemoval(isYou, codes),
       confirmLabel: isYou ? 'Leave' : 'Remove',
       destructive: true,
     });
     if (agreed) await run();
   }
 
-  return { ask, busy, label: isYou ? 'Leave the team' : 'Remove from team' };
+  return { ask, busy, codes, label: isYou ? 'Leave the team' : 'Remove from team' };
 }

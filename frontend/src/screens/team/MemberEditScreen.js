@@ -2,6 +2,7 @@ import { memberSchema, sameTags } from '@picket/core';
 import { useState } from 'react';
 import { updateMember } from '../../api/team';
 import AccessFields from '../../components/team/AccessFields';
+import DemotionWarning from '../../components/team/DemotionWarning';
 import PersonPanel from '../../components/team/PersonPanel';
 import { ActionButton, Gone, Page, SaveBar, WhenLoaded } from '../../components/ui';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
@@ -34,6 +35,7 @@ function MemberForm({ member, onDone }) {
     <Page scroll title="Member" onBack={onDone} footer={<SaveBar form={form} />}>
       <PersonPanel member={member} caption={`Joined ${joined}`} />
       <AccessFields form={form} />
+      <DemotionWarning form={form} member={member} codes={removal.codes} />
       <ActionButton
         kind="destructive"
         icon="person-remove"
