@@ -20,9 +20,9 @@ export const unpackSightings = (text) =>
   JSON.parse(text).map((values) => Object.fromEntries(PACKED_FIELDS.map((field, i) => [field, values[i]])));
 
 /** The same sightings from the same device always name the same document. */
-export function scanRefFor(org, device, records) {
+export function scanRefFor(org, deviceId, records) {
   const ids = records.map((record) => (typeof record?.id === 'string' ? record.id : ''));
-  return org.scans.doc(digest(device.id, ids.sort()));
+  return org.scans.doc(digest(deviceId, ids.sort()));
 }
 
 /** Stages an upload's sightings, given by asset id. The commit fails if the upload is already stored. */

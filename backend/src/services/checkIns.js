@@ -18,8 +18,11 @@ function healthChange({ now }, stored, { hindrance, scannedAgoMs, appVersion }) 
  * holds no names, so staff phones get all of it. It is left out when the phone's copy is current.
  */
 export async function checkInDevice(ctx, input) {
-  const { org, device } = await authenticateDevice(ctx, input);
-  const [organization, stored] = await ctx.db.getAll(org.doc, org.devices.doc(device.id));
+  const { org, others } = await authenticateDevice(ctx, input, ({ doc, devices }, id) => [
+    doc,
+    devices.doc(id),
+  ]);
+  const [organization, stored] = others;
 
   const change = healthChange(ctx, stored.data(), input);
   if (Object.keys(change).length > 0) await stored.ref.update(change);

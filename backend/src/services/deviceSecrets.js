@@ -17,12 +17,13 @@ export function makeSecret() {
 }
 
 /** The organization and the stored record of the secret last issued to a device, whatever its `state`. */
-export async function matchSecret({ db }, { brokerUser, secret }) {
+export async function matchSecret({ db }, { brokerUser, secret }, otherRefs = () => []) {
   const ids = brokerUser.split('.');
   if (ids.length !== 2 || !ids.every((id) => idField.safeParse(id).success)) throw staleCredentials();
 
   const org = orgRefs(db, ids[0]);
-  const { hash, ...record } = (await org.deviceSecrets.doc(ids[1]).get()).data() ?? {};
+  const [stored, ...others] = await db.getAll(org.deviceSecrets.doc(ids[1]), ...otherRefs(org, ids[1]));
+  const { hash, ...record } = stored.data() ?? {};
   if (!hash || !timingSafeEqual(Buffer.from(hash), Buffer.from(hashOf(secret)))) throw staleCredentials();
-  return { org, record };
+  return { org, record, others };
 }

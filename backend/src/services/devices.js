@@ -48,12 +48,15 @@ export function registerDevice({ db, org, user, now }, { deviceId, platform, mod
   });
 }
 
-/** Checks a device's credentials with one read, and gives `{ org, device: { id, userId } }`. */
-export async function authenticateDevice(ctx, credentials) {
-  const { org, record } = await matchSecret(ctx, credentials);
+/**
+ * Checks a device's credentials with one read, and gives `{ org, device: { id, userId }, others }`.
+ * `others` are the documents that `otherRefs(org, deviceId)` names, read in the same round trip.
+ */
+export async function authenticateDevice(ctx, credentials, otherRefs) {
+  const { org, record, others } = await matchSecret(ctx, credentials, otherRefs);
   if (record.state === 'revoked') throw deviceSignedOut();
   if (record.state !== 'valid') throw staleCredentials();
-  return { org, device: record };
+  return { org, device: record, others };
 }
 
 /** Notes an authenticated device's upload as its last scan, at most once a minute. */

@@ -47,10 +47,7 @@ function receiptFor({ sightings, rejected }, linkedKeys, catalog) {
 }
 
 /** Reads what an upload touches and stages all that follows from it: the whole upload is one commit. */
-async function stageUpload(ctx, batch, { device, scanRef, screened }) {
-  const [organization, scan] = await ctx.db.getAll(ctx.org.doc, scanRef, {
-    fieldMask: ['catalogVersion', 'sitesVersion', 'timeZone'],
-  });
+async function stageUpload(ctx, batch, { device, organization, scan, screened }) {
   if (!organization.exists) throw deviceSignedOut();
   const catalog = await readCatalog(ctx.org, organization.data());
   if (scan.exists) return { receipt: receiptFor(screened, catalog.links, catalog) };
@@ -68,22 +65,24 @@ async function stageUpload(ctx, batch, { device, scanRef, screened }) {
     stageSiteReports(ctx, batch, catalog, heardAt),
   ]);
 
-  const evaluation = { world, groupId: scanRef.id, outcomes };
+  const evaluation = { world, groupId: scan.id, outcomes };
   stageOutcomes(ctx, batch, evaluation);
   const siteNames = Object.fromEntries([...heardAt.keys()].map((id) => [id, siteNameOf(world, id)]));
-  stageScan(ctx, batch, { ref: scanRef, device, byAsset, siteNames });
+  stageScan(ctx, batch, { ref: scan.ref, device, byAsset, siteNames });
   stageLastScan(ctx, batch, device);
   return { staged: true, receipt, evaluation };
 }
 
 export async function reportSightings(callerCtx, upload) {
-  const { org, device } = await authenticateDevice(callerCtx, upload);
+  const organizationAndScan = (org, deviceId) => [org.doc, scanRefFor(org, deviceId, upload.sightings)];
+  const { org, device, others } = await authenticateDevice(callerCtx, upload, organizationAndScan);
   const ctx = { ...callerCtx, org };
-  const scanRef = scanRefFor(org, device, upload.sightings);
   const screened = screenUpload(upload, ctx.now);
-  const { receipt, evaluation } = await commitOptimistically(ctx, (batch) =>
-    stageUpload(ctx, batch, { device, scanRef, screened }),
-  );
+  const { receipt, evaluation } = await commitOptimistically(ctx, async (batch, attempt) => {
+    const [organization, scan] =
+      attempt === 0 ? others : await ctx.db.getAll(...organizationAndScan(org, device.id));
+    return stageUpload(ctx, batch, { device, organization, scan, screened });
+  });
   if (evaluation) await followOverlooked(ctx, evaluation);
   return receipt;
 }
