@@ -184,7 +184,7 @@ test('a change of tags or role applies without a restart, from no tags to more t
   expect(await storedOnPhone(page)).not.toMatch(/Laptop|Safe/);
 });
 
-test('a list that arrives in slices is whole, and stays live', async ({ page, company }) => {
+test('a long list arrives whole, stays live and mounts few rows', async ({ page, company }) => {
   const tagIds = Array.from({ length: 35 }, (_, i) => `tag${i}`);
   const tools = Array.from({ length: 1001 }, (_, i) => ({ name: `Tool ${i}`, tagIds: ['tag0'] }));
   const [drillId, toolId] = await stockAssets(company, [
@@ -199,4 +199,11 @@ test('a list that arrives in slices is whole, and stays live', async ({ page, co
   await expect(card(page, 'Auger')).toBeVisible();
   await company.org.assets.doc(toolId).delete();
   await expect(shown(page, '1,001 assets')).toBeVisible();
+
+  // With any space between its cells, a FlatList mounts every row at some scroll positions.
+  const [upper, lower, ...rest] = await rows(page).evaluateAll((cards) =>
+    cards.map(({ parentElement }) => parentElement.getBoundingClientRect().toJSON()),
+  );
+  expect(lower.top).toBe(upper.bottom);
+  expect(rest.length).toBeLessThan(30);
 });

@@ -1,18 +1,25 @@
 import { beaconKeyOf } from '../beacons/identity.js';
-import { outlineOf, siteContains } from '../geo/outlines.js';
+import { outlineOf } from '../geo/outlines.js';
+import { wrapLongitude } from '../geo/points.js';
 import { formatNumber } from '../text.js';
 
 // From this near the fence, a phone still hears what is inside it.
 const EARSHOT_M = 30;
 
-/** An asset's own site is the smallest that holds it, so a yard also expects what is in its store room. */
-function isAt(site, { currentSiteId, lastLat, lastLng }) {
-  if (currentSiteId == null) return false;
-  return currentSiteId === site.id || siteContains(site, { lat: lastLat, lng: lastLng });
+/**
+ * The assets whose last settled place is in a site, however long ago they were heard there. An asset's own
+ * site is the smallest that holds it, so a yard also expects what is in its store room.
+ */
+export function expectedAt(site, assets) {
+  const { box, contains } = outlineOf(site);
+  const liesWithin = ({ lastLat: lat, lastLng: lng }) =>
+    Math.abs(lat - box.lat) <= box.latReach &&
+    Math.abs(wrapLongitude(lng - box.lng)) <= box.lngReach &&
+    contains({ lat, lng });
+  return assets.filter(
+    (asset) => asset.currentSiteId != null && (asset.currentSiteId === site.id || liesWithin(asset)),
+  );
 }
-
-/** The assets whose last settled place is in a site, however long ago they were heard there. */
-export const expectedAt = (site, assets) => assets.filter((asset) => isAt(site, asset));
 
 /** What is expected is fixed at the start, because the walk itself moves whatever it hears onto the site. */
 export function startRollCall(site, assets, now) {

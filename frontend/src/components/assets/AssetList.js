@@ -47,6 +47,7 @@ export default function AssetList({ view, selection: { ids, toggle }, children }
   return (
     <CardList
       ref={list}
+      gap="sm"
       data={view.shown}
       renderItem={renderRow}
       refreshControl={<RefreshControl tintColor={fill} colors={[fill]} {...refresh} />}
@@ -65,4 +66,4 @@ export default function AssetList({ view, selection: { ids, toggle }, children }
   );
 }
 
-const styles = StyleSheet.create({ rows: { gap: space.sm, paddingTop: space.xs } });
+const styles = StyleSheet.create({ rows: { paddingTop: space.xs } });

@@ -3,8 +3,10 @@ import { countOf, sortByName } from '@picket/core';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../theme';
-import { RoundButton, Stack, Words } from '../ui';
+import { listSpacing, RoundButton, Stack, Words } from '../ui';
 import { useAssetRows } from './useAssetRows';
+
+const SCREENS_MOUNTED = 7;
 
 /** Assets that one phone heard have that phone's position, so no zoom can part them. */
 export default function SharedSpotList({ assets, onClose }) {
@@ -17,12 +19,18 @@ export default function SharedSpotList({ assets, onClose }) {
         </Words>
         <RoundButton icon="close" label="Close" onPress={onClose} />
       </Stack>
-      <BottomSheetFlatList data={sorted} renderItem={useAssetRows()} contentContainerStyle={styles.rows} />
+      <BottomSheetFlatList
+        data={sorted}
+        renderItem={useAssetRows()}
+        windowSize={SCREENS_MOUNTED}
+        contentContainerStyle={styles.rows}
+        {...listSpacing.sm}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   head: { paddingLeft: space.lg, paddingRight: space.sm },
-  rows: { gap: space.sm, padding: space.lg, paddingTop: space.xs },
+  rows: { padding: space.lg, paddingTop: space.xs },
 });

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { space } from '../../theme';
+import { listSpacing } from './listSpacing';
 
 // A search or a filter replaces every mounted card, so few are mounted until the list is scrolled.
 const SCREENS_MOUNTED = { atTop: 2, scrolled: 7 };
@@ -9,7 +10,7 @@ const CARDS_ON_A_SCREEN = 8;
 const idOf = (item) => item.id;
 
 /** A FlatList with the padding and spacing of a page of cards. */
-export default function CardList({ contentContainerStyle, ...list }) {
+export default function CardList({ gap = 'md', contentContainerStyle, ...list }) {
   const [isAtTop, setIsAtTop] = useState(true);
   return (
     <FlatList
@@ -21,6 +22,7 @@ export default function CardList({ contentContainerStyle, ...list }) {
       keyExtractor={idOf}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[styles.cards, contentContainerStyle]}
+      {...listSpacing[gap]}
       {...list}
     />
   );
@@ -29,7 +31,6 @@ export default function CardList({ contentContainerStyle, ...list }) {
 const styles = StyleSheet.create({
   cards: {
     flexGrow: 1,
-    gap: space.md,
     paddingHorizontal: space.lg,
     paddingTop: space.sm,
     paddingBottom: space.xl,

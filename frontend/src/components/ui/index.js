@@ -13,6 +13,7 @@ export { default as FormField } from './FormField';
 export { default as Gone } from './Gone';
 export { default as Icon } from './Icon';
 export { default as IconDisc } from './IconDisc';
+export { listSpacing } from './listSpacing';
 export { default as LoadFailure } from './LoadFailure';
 export { default as LoadingCards } from './LoadingCards';
 export { default as Mark } from './Mark';
