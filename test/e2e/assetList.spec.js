@@ -106,7 +106,7 @@ test('the list is searched, filtered, sorted and changed many at a time', async 
   await expectRows(page, ['Säge']);
   await tick(page, 'On site, 0');
   await expect(shown(page, 'Nothing matches')).toBeVisible();
-  await button(page, 'Clear filters').click();
+  await button(page, 'Show all assets').click();
   await tick(page, 'Not heard 1');
   await expectRows(page, ['Drill 2.*Others there were heard']);
   await tick(page, 'Not heard 1');
@@ -129,7 +129,7 @@ test('the list is searched, filtered, sorted and changed many at a time', async 
   await tick(page, 'Drill 10');
   await button(page, 'Delete').click();
   await button(page.getByRole('dialog', { name: 'Delete 2 assets?' }), 'Delete').click();
-  await button(page, 'Clear filters').click();
+  await button(page, 'Show all assets').click();
   await expectRows(page, ['Säge']);
 });
 

@@ -110,3 +110,17 @@ test('a pause outlasts a restart, and the admin sees it', async ({ page, company
   await expect(shown(page, 'Scanning off')).toBeVisible();
   await expect.poll(() => phoneIn(page).read('pace')).toBeNull();
 });
+
+test('someone who switched scanning off is still told that pushes cannot reach them', async ({
+  page,
+  company,
+}) => {
+  await openAs(page, company.admin);
+  await openTab(page, 'Settings');
+  await page.getByRole('switch', { name: 'Scan for beacons' }).click();
+  await openTab(page, 'Alerts');
+  await phoneIn(page).setPermission('notifications', 'denied');
+  await expect(shown(page, 'Notifications are off')).toBeVisible();
+  await phoneIn(page).setPermission('notifications', 'granted');
+  await expect(shown(page, /^(Notifications are|Scanning) off/)).toHaveCount(0);
+});

@@ -11,7 +11,7 @@ const storedSites = async ({ org }) =>
 async function finishAndSave(page, name) {
   await button(page, 'Done').click();
   await button(page, 'Save').click();
-  await expect(shown(page, `${name} saved`)).toBeVisible();
+  await expect(shown(page, `“${name}” added`)).toBeVisible();
 }
 
 test('Acceptance check 2: a 2-point polygon is blocked with "At least 3 points"', async ({
@@ -132,7 +132,7 @@ test('a fence is walked, a circle is tried beside it, and a failed save is retri
   await button(page, 'Save').click();
   await expect(shown(page, "Couldn't save, retry")).toBeVisible();
   await button(page, 'Save').click();
-  await expect(shown(page, '“Yard” saved')).toBeVisible();
+  await expect(shown(page, '“Yard” added')).toBeVisible();
   expect(await storedSites(company)).toMatchObject([
     store,
     { shape: 'circle', center: ORIGIN, radiusM: 1200 },
@@ -152,7 +152,8 @@ test("an edit keeps a colleague's change, and deleting asks first", async ({ pag
   await field(page, 'Cooldown').fill('0');
   await page.getByRole('checkbox', { name: 'Sunday' }).click();
   await shown(page, 'Until').click();
-  await page.getByRole('radio', { name: '04:30' }).click();
+  for (const name of ['04', ':30']) await page.getByRole('radio', { name }).click();
+  await button(page, 'Done').click();
   await call('saveSite', { id, radiusM: 150 });
   await button(page, 'Save').click();
 

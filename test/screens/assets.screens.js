@@ -76,7 +76,7 @@ test('the asset list', async ({ page, company }) => {
   await capture(page, 'assets-unknown');
   await page.getByRole('searchbox').fill('crane');
   await capture(page, 'assets-nothing-matches');
-  await button(page, 'Clear filters').click();
+  await button(page, 'Show all assets').click();
 
   await button(page, 'More').click();
   await capture(page, 'assets-menu');

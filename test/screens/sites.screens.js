@@ -39,7 +39,7 @@ async function stockTown(company) {
     ),
     ...Array.from({ length: 7 }, (_, i) => seenIn(at(depot, PLOTS.riverside.bays[i % 3]), 12)),
     seenIn(at(yard, PLOTS.yard.bays[4])),
-    seenAfterLeaving(at(yard, [-276, -10]), 2),
+    seenAfterLeaving(at(yard, [-276, -310]), 2),
   ];
   const assets = [
     ...states.map((state, i) => ({ name: `${TOOLS[i % TOOLS.length]} ${i + 1}`, state })),
@@ -78,6 +78,9 @@ test('the Sites list and form', async ({ page, company }) => {
   await page.getByRole('radio', { name: 'Outside working hours' }).click();
   await shown(page, 'Alert hours').evaluate((heading) => heading.scrollIntoView());
   await capture(page, 'site-edit-hours');
+  await shown(page, 'Until').click();
+  await capture(page, 'site-edit-time');
+  await button(page, 'Done').click();
   await button(page, 'Delete site').click();
   await capture(page, 'site-delete');
   await button(page, 'Cancel').click();

@@ -6,3 +6,5 @@ export const seesEverything = (member) => hasRole(member, 'manager');
 export function canSee(member, { tagIds }) {
   return seesEverything(member) || tagIds.some((tagId) => member.tagIds.includes(tagId));
 }
+
+export const seesNothing = (member) => !seesEverything(member) && member.tagIds.length === 0;

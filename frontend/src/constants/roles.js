@@ -13,3 +13,12 @@ export const ROLE_LOOKS = {
     detail: 'Also runs the team, devices and organization.',
   },
 };
+
+export const NO_TAGS_WARNING = {
+  tone: 'warn',
+  icon: 'eye-off',
+  message: 'With no tags, staff see no assets and get no alerts. Their phones still scan.',
+};
+
+export const ASK_FOR_A_TAG =
+  'You see the assets and alerts that share a tag with you. Ask your administrator for one.';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useAnnounce } from '../context/FeedbackContext';
+import { useAnnounce, useConfirm } from '../context/FeedbackContext';
 import { useFirebase } from '../context/RuntimeContext';
 import { describeFailure, logIfUnexpected, SAVE_FAILED } from '../utils/failures';
 
@@ -22,4 +22,16 @@ export function useAction(perform, failureMessage = SAVE_FAILED) {
   }
 
   return { run, busy };
+}
+
+/** A `useAction` that first asks `questionFor(...args)`, and is `busy` only after a yes. */
+export function useConfirmedAction(questionFor, perform, failureMessage) {
+  const confirm = useConfirm();
+  const { run, busy } = useAction(perform, failureMessage);
+
+  async function askAndRun(...args) {
+    if (await confirm(questionFor(...args))) await run(...args);
+  }
+
+  return { run: askAndRun, busy };
 }

@@ -1,4 +1,4 @@
-import { canSee, MINUTE_MS, SECOND_MS, seesEverything } from '@picket/core';
+import { canSee, MINUTE_MS, SECOND_MS, seesNothing } from '@picket/core';
 import equal from 'fast-deep-equal';
 import { createStore } from 'zustand/vanilla';
 import { OFFLINE_AFTER_MS } from '../api/live';
@@ -137,7 +137,7 @@ export function createLiveList({ firebase, storage, owner, name, retry }) {
     publish(syncedAt === null ? { phase: 'loading', syncing: true } : { syncing: true });
     awaitAnswer();
     // Staff with no tags have no query, so their only answer comes from starting again.
-    const hasNoQuery = name === 'assets' && !seesEverything(member) && member.tagIds.length === 0;
+    const hasNoQuery = name === 'assets' && seesNothing(member);
     if (!stopListener || hasNoQuery) listen();
   }
 

@@ -1,14 +1,15 @@
+import { seesNothing } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useHasRole, useMember } from '../../context/SessionContext';
+import { ASK_FOR_A_TAG } from '../../constants/roles';
+import { useMember } from '../../context/SessionContext';
 import { useAlertFeed } from '../../hooks/useAlertFeed';
 import { ActionButton, BlankSlate, LoadFailure, LoadingCards, NoMatches, Words } from '../ui';
 import AcknowledgeListed from './AcknowledgeListed';
 import AlertList from './AlertList';
 
 function NoAlerts({ filters: { unacknowledged, type, siteId }, onClear }) {
-  const { tagIds } = useMember();
-  const seesAssets = useHasRole('manager') || tagIds.length > 0;
+  const member = useMember();
 
   if (type || siteId)
     return <NoMatches what="alerts" message="No alert fits these filters." onClear={onClear} />;
@@ -24,9 +25,9 @@ function NoAlerts({ filters: { unacknowledged, type, siteId }, onClear }) {
       />
     );
   }
-  const message = seesAssets
-    ? "When an asset leaves a site or returns, you'll see it here."
-    : 'You get alerts for the assets that share a tag with you. Ask your administrator for a tag.';
+  const message = seesNothing(member)
+    ? ASK_FOR_A_TAG
+    : "When an asset leaves a site or returns, you'll see it here.";
   return <BlankSlate icon="notifications" title="No alerts" message={message} />;
 }
 

@@ -17,6 +17,7 @@ export default function AlertFilters({ filters, onChange }) {
       <PickerChip
         label="Type"
         anyLabel="All types"
+        anyIcon="notifications"
         options={TYPE_OPTIONS}
         value={filters.type}
         onChange={(type) => change({ type })}

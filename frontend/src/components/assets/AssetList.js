@@ -4,7 +4,7 @@ import { RefreshControl, StyleSheet } from 'react-native';
 import { useAssets } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
 import { space, useColors } from '../../theme';
-import { BlankSlate, CardList, Stack } from '../ui';
+import { CardList, NoMatches, Stack } from '../ui';
 import AssetRow from './AssetRow';
 
 function usePullToRefresh() {
@@ -54,13 +54,7 @@ export default function AssetList({ view, selection: { ids, toggle }, children }
       contentContainerStyle={styles.rows}
       ListHeaderComponent={<Stack gap="sm">{children}</Stack>}
       ListEmptyComponent={
-        <BlankSlate
-          icon="search"
-          tone="quiet"
-          title="Nothing matches"
-          message="Try another word, or fewer filters."
-          action={{ label: 'Clear filters', kind: 'tinted', onPress: view.clear }}
-        />
+        <NoMatches what="assets" message="Try another word, or fewer filters." onClear={view.clear} />
       }
     />
   );

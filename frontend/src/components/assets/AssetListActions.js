@@ -13,7 +13,7 @@ export default function AssetListActions({ view, onSelect }) {
 
   const forManagers = [
     {
-      icon: 'checkmark-done',
+      icon: 'checkbox',
       label: 'Select assets',
       detail: 'Tag or delete many at once',
       onPress: onSelect,
@@ -33,7 +33,7 @@ export default function AssetListActions({ view, onSelect }) {
   ];
   const forEveryone = [
     {
-      icon: 'clipboard',
+      icon: 'checkmark-done',
       label: 'Roll call',
       detail: 'Walk a site and tick off what is there',
       onPress: () => navigate('RollCall', { siteId: view.filters.siteId ?? undefined }),

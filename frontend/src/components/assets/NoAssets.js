@@ -1,4 +1,6 @@
+import { seesNothing } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
+import { ASK_FOR_A_TAG } from '../../constants/roles';
 import { useHasRole, useMember } from '../../context/SessionContext';
 import { ActionButton, BlankSlate } from '../ui';
 
@@ -6,11 +8,11 @@ const SLATE = { icon: 'cube', title: 'No assets yet' };
 
 export default function NoAssets() {
   const { navigate } = useNavigation();
-  const hasTags = useMember().tagIds.length > 0;
+  const member = useMember();
   if (!useHasRole('manager')) {
-    const message = hasTags
-      ? 'Assets appear here once they carry one of your tags.'
-      : 'You see the assets that share a tag with you. Ask your administrator for one.';
+    const message = seesNothing(member)
+      ? ASK_FOR_A_TAG
+      : 'Assets appear here once they carry one of your tags.';
     return <BlankSlate {...SLATE} message={message} />;
   }
   return (

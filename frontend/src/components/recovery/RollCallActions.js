@@ -2,9 +2,9 @@ import { countOf, formatNumber, nameSome, unaccountedFor } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { markMissing } from '../../api/assets';
-import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
+import { useAnnounce } from '../../context/FeedbackContext';
 import { useHasRole } from '../../context/SessionContext';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useAction';
 import { ActionButton, Stack } from '../ui';
 
 const NOTHING_HEARD = 'This phone heard none of them, so first check that you walked the right site. ';
@@ -20,19 +20,20 @@ function questionAbout(lost, { found }) {
 
 export default function RollCallActions({ rollCall, tally, onChange }) {
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const announce = useAnnounce();
   const lost = unaccountedFor(tally.notHeard, rollCall);
   const canMark = useHasRole('manager') && lost.length > 0;
 
-  const mark = useAction(async (firebase) => {
-    if (!(await confirm(questionAbout(lost, tally)))) return;
-    await markMissing(
-      firebase,
-      lost.map(({ id }) => id),
-    );
-    announce(`${countOf(lost.length, 'asset')} marked missing`);
-  });
+  const mark = useConfirmedAction(
+    () => questionAbout(lost, tally),
+    async (firebase) => {
+      await markMissing(
+        firebase,
+        lost.map(({ id }) => id),
+      );
+      announce(`${countOf(lost.length, 'asset')} marked missing`);
+    },
+  );
 
   if (!rollCall.finishedAt) {
     return <ActionButton label="Finish" onPress={() => onChange({ ...rollCall, finishedAt: Date.now() })} />;

@@ -47,6 +47,9 @@ export default function WarmthMeter({ state, warmth = 0, range, direction }) {
           <>
             <Words aria-hidden variant="hero" allowFontScaling={false} style={styles.figure}>
               {Math.floor(warmth * 100)}
+              <Words variant="title" tone="muted" allowFontScaling={false} style={styles.unit}>
+                %
+              </Words>
             </Words>
             <Stack row gap="xs" aria-live="polite">
               {trend.icon && <Icon name={trend.icon} tone={tone} size={24} />}
@@ -76,6 +79,7 @@ const styles = StyleSheet.create({
     lineHeight: 2 * typeScale.hero.lineHeight,
     fontVariant: ['tabular-nums'],
   },
+  unit: { lineHeight: 2 * typeScale.hero.lineHeight },
   // Room for two lines, so that the dial stays still when the hint changes.
   hint: { minHeight: 2 * typeScale.body.lineHeight, maxWidth: DIAL.largest },
 });

@@ -2,7 +2,7 @@ import { assetRowsOf, columnsProblem, countOf, readEntries, REGISTER_FIELDS } fr
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useAssets, useTags } from '../../context/OrgDataContext';
 import { useStepBack } from '../../hooks/useStepBack';
-import { ActionButton, Banner, OptionSheet, Page, Section, SwitchRow } from '../ui';
+import { ActionButton, Banner, OfflineBanner, OptionSheet, Page, Section, SwitchRow } from '../ui';
 import ColumnRow from './ColumnRow';
 
 const FIELD_HINTS = {
@@ -44,13 +44,14 @@ export default function ColumnsStep({ picker, onPreview }) {
 
   // A plan is only as good as the list that it is compared with.
   const offline = assets.offline || tags.offline;
-  const problem = columnsProblem(columns) ?? (offline ? 'You are offline. Connect to go on.' : null);
+  const problem = columnsProblem(columns);
   const footer = (
     <>
+      {offline && <OfflineBanner detail="connect to go on" />}
       {problem && <Banner tone="warn" message={problem} />}
       <ActionButton
         label="Preview"
-        disabled={Boolean(problem)}
+        disabled={offline || Boolean(problem)}
         busy={planning || assets.syncing || tags.syncing}
         onPress={() => setPlanning(true)}
       />

@@ -1,10 +1,20 @@
 import { useFaults, useHindrances } from '../../hooks/useScanning';
 import ProblemBanner from './ProblemBanner';
 
-/** Says why this phone is not scanning, unless its user chose that, and goes once that is mended. */
+const NO_PUSHES = {
+  title: 'Notifications are off',
+  message: 'This phone stays silent when an asset leaves.',
+};
+
+/**
+ * Says why this phone is not scanning, and goes once that is mended. Someone who chose not to scan is told
+ * only if alerts cannot reach them.
+ */
 export default function ScanningBanner({ style }) {
-  const [hindrance] = useHindrances();
+  const hindrances = useHindrances();
   const fault = useFaults().find(({ stopsScanning }) => stopsScanning);
-  const problem = hindrance ?? (fault && { ...fault, title: fault.summary });
-  return problem && !problem.chosen ? <ProblemBanner problem={problem} style={style} /> : null;
+  const muted = hindrances.find(({ id }) => id === 'notifications_denied');
+  const worst = hindrances[0] ?? (fault && { ...fault, title: fault.summary });
+  const problem = worst?.chosen ? muted && { ...muted, ...NO_PUSHES } : worst;
+  return problem ? <ProblemBanner problem={problem} style={style} /> : null;
 }

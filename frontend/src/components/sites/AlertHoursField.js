@@ -3,28 +3,28 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useOrganization } from '../../context/SessionContext';
 import { space } from '../../theme';
-import { FieldError, OptionSheet, RadioRow, Row, Section, Stack } from '../ui';
+import { FieldError, RadioRow, Section, Stack } from '../ui';
 import DayPicker from './DayPicker';
-import { timeOfDay } from './siteWords';
+import TimeRow from './TimeRow';
 
 const MODES = {
-  always: { label: 'At all hours', hours: null },
+  always: { icon: 'infinite', label: 'At all hours', hours: null },
   except: {
+    icon: 'moon',
     label: 'Outside working hours',
-    detail: 'Nights, and all day on days off',
+    detail: 'Nights and days off',
     hours: { days: [1, 2, 3, 4, 5], startMin: 7 * 60, endMin: 17 * 60, except: true },
     spanTitle: 'Working hours',
     effect: 'During them a crossing raises no alert. Whatever is still out when they end raises one.',
   },
   during: {
+    icon: 'time',
     label: 'Only at set hours',
     hours: { days: [0, 1, 2, 3, 4, 5, 6], startMin: 18 * 60, endMin: 6 * 60 },
     spanTitle: 'Set hours',
     effect: 'Outside them a crossing raises no alert. Whatever is still out when they begin raises one.',
   },
 };
-const TIMES = Array.from({ length: 48 }, (_, i) => ({ value: i * 30, label: timeOfDay(i * 30) }));
-const ENDS = { startMin: 'From', endMin: 'Until' };
 
 const modeOf = (hours) => (hours ? (hours.except ? 'except' : 'during') : 'always');
 
@@ -34,7 +34,6 @@ export default function AlertHoursField({ form }) {
   const { value: hours, onChange } = field;
   // Each mode keeps its own hours: the same span would mean the opposite in the other.
   const [hoursByMode, setHoursByMode] = useState({});
-  const [picking, setPicking] = useState(null);
   const mode = modeOf(hours);
 
   function choose(next) {
@@ -47,9 +46,10 @@ export default function AlertHoursField({ form }) {
   return (
     <>
       <Section title="Alert hours">
-        {Object.entries(MODES).map(([each, { label, detail }]) => (
+        {Object.entries(MODES).map(([each, { icon, label, detail }]) => (
           <RadioRow
             key={each}
+            icon={icon}
             label={label}
             detail={detail}
             chosen={each === mode}
@@ -67,31 +67,21 @@ export default function AlertHoursField({ form }) {
             />
             <FieldError message={fieldState.error?.days?.message} />
           </Stack>
-          <Row
-            label={ENDS.startMin}
-            value={timeOfDay(hours.startMin)}
-            onPress={() => setPicking('startMin')}
+          <TimeRow
+            label="From"
+            value={hours.startMin}
+            onChange={(startMin) => onChange({ ...hours, startMin })}
           />
-          <Row
-            label={ENDS.endMin}
-            value={timeOfDay(hours.endMin) + (hours.endMin <= hours.startMin ? ' next day' : '')}
-            onPress={() => setPicking('endMin')}
+          <TimeRow
+            label="Until"
+            value={hours.endMin}
+            nextDay={hours.endMin <= hours.startMin}
+            onChange={(endMin) => onChange({ ...hours, endMin })}
           />
         </Section>
       )}
-      {Object.entries(ENDS).map(([end, title]) => (
-        <OptionSheet
-          key={end}
-          visible={picking === end}
-          title={title}
-          options={TIMES}
-          value={hours?.[end]}
-          onChange={(minutes) => onChange({ ...hours, [end]: minutes })}
-          onClose={() => setPicking(null)}
-        />
-      ))}
     </>
   );
 }
 
-const styles = StyleSheet.create({ days: { padding: space.md } });
+const styles = StyleSheet.create({ days: { padding: space.sm } });

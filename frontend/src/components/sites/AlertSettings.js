@@ -12,12 +12,12 @@ export default function AlertSettings({ form }) {
   return (
     <>
       <Section title="Alerts">
-        <FormSwitch form={form} name="alertOnLeave" icon="exit-outline" label="Leave alerts" />
-        <FormSwitch form={form} name="alertOnReturn" icon="enter-outline" label="Return alerts" />
+        <FormSwitch form={form} name="alertOnLeave" icon="exit" label="Leave alerts" />
+        <FormSwitch form={form} name="alertOnReturn" icon="enter" label="Return alerts" />
         <FormSwitch
           form={form}
           name="emailEnabled"
-          icon="mail-outline"
+          icon="mail"
           label="Email alerts"
           detail="As well as a push"
         />
@@ -36,7 +36,7 @@ export default function AlertSettings({ form }) {
         title="Accuracy"
         note="A phone's position wanders even when it lies still. With this on, a doubtful position near the edge waits for more evidence. A clear exit still alerts at once."
       >
-        <FormSwitch form={form} name="driftGuard" icon="shield-checkmark-outline" label="Ignore GPS drift" />
+        <FormSwitch form={form} name="driftGuard" icon="shield-checkmark" label="Ignore GPS drift" />
       </Section>
     </>
   );

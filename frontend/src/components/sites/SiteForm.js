@@ -40,7 +40,7 @@ export default function SiteForm({ site }) {
       {site && (
         <ActionButton
           kind="destructive"
-          icon="trash-outline"
+          icon="trash"
           label="Delete site"
           busy={deletion.busy}
           onPress={deletion.run}

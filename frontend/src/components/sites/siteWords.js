@@ -5,7 +5,7 @@ export const WEEK = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Sa
   (name, i) => ({ day: (i + 1) % 7, name, short: name.slice(0, 3) }),
 );
 
-const twoDigits = (value) => String(value).padStart(2, '0');
+export const twoDigits = (value) => String(value).padStart(2, '0');
 
 export const timeOfDay = (minutes) => `${twoDigits(Math.floor(minutes / 60))}:${twoDigits(minutes % 60)}`;
 

@@ -2,8 +2,8 @@ import { boundaryOf, boundaryProblem, SITE_DEFAULTS, siteSchema } from '@picket/
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { deleteSite, saveSite } from '../../api/sites';
-import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
-import { useAction } from '../../hooks/useAction';
+import { useAnnounce } from '../../context/FeedbackContext';
+import { useConfirmedAction } from '../../hooks/useAction';
 import { useDraftId } from '../../hooks/useDraftId';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 import { useSaveForm } from '../../hooks/useSaveForm';
@@ -16,11 +16,18 @@ const valuesOf = (site) =>
 
 const differ = (a, b) => JSON.stringify(a) !== JSON.stringify(b);
 
+const deletionQuestion = ({ name }) => ({
+  title: `Delete “${name}”?`,
+  message:
+    'Picket stops watching this boundary. Assets inside it show as Off site, with no alert. Past alerts stay.',
+  confirmLabel: 'Delete',
+  destructive: true,
+});
+
 /** The state of Site edit: its form, its drawing, whether the map is open, and deleting. */
 export function useSiteForm(site) {
   const navigation = useNavigation();
   const announce = useAnnounce();
-  const confirm = useConfirm();
   const draftId = useDraftId();
   const drawing = useBoundaryDrawing(site);
   const [isDrawing, setIsDrawing] = useState(false);
@@ -60,19 +67,15 @@ export function useSiteForm(site) {
   useEffect(() => navigation.setOptions({ gestureEnabled: !isDrawing }), [navigation, isDrawing]);
   useLeaveGuard(form.unsaved && !isDrawing && !deleted);
 
-  const deletion = useAction(async (firebase) => {
-    const agreed = await confirm({
-      title: `Delete “${site.name}”?`,
-      message:
-        'Picket stops watching this boundary. Assets inside it show as Off site, with no alert. Past alerts stay.',
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!agreed) return;
-    await deleteSite(firebase, site.id);
-    announce(`“${site.name}” deleted`);
-    setDeleted(true);
-  }, "Couldn't delete, retry");
+  const deletion = useConfirmedAction(
+    () => deletionQuestion(site),
+    async (firebase) => {
+      await deleteSite(firebase, site.id);
+      announce(`“${site.name}” deleted`);
+      setDeleted(true);
+    },
+    "Couldn't delete, retry",
+  );
 
   useEffect(() => {
     if (deleted) navigation.goBack();

@@ -1,20 +1,14 @@
-import { canSee, countOf, formatNumber, seesEverything } from '@picket/core';
+import { canSee, countOf, formatNumber, seesEverything, seesNothing } from '@picket/core';
 import { useController } from 'react-hook-form';
-import { ROLE_LOOKS } from '../../constants/roles';
+import { NO_TAGS_WARNING, ROLE_LOOKS } from '../../constants/roles';
 import { useAssets } from '../../context/OrgDataContext';
 import TagPicker from '../tags/TagPicker';
-import { Banner, Icon, Row, Section } from '../ui';
+import { Banner, RadioRow, Section } from '../ui';
 
 function describeSight(access, assets) {
   if (seesEverything(access))
     return { icon: 'eye', message: 'Sees every asset and alert, whatever the tags.' };
-  if (access.tagIds.length === 0) {
-    return {
-      tone: 'warn',
-      icon: 'eye-off',
-      message: 'With no tags, staff see no assets and get no alerts. Their phones still scan.',
-    };
-  }
+  if (seesNothing(access)) return NO_TAGS_WARNING;
   const seen = assets.filter((asset) => canSee(access, asset)).length;
   return {
     icon: 'eye',
@@ -30,21 +24,14 @@ export default function AccessFields({ form }) {
   return (
     <>
       <Section title="Role">
-        {Object.entries(ROLE_LOOKS).map(([value, look]) => {
-          const chosen = value === role.value;
-          const tone = chosen ? 'brand' : 'quiet';
-          return (
-            <Row
-              key={value}
-              {...look}
-              tone={tone}
-              role="radio"
-              aria-checked={chosen}
-              trailing={<Icon name={chosen ? 'checkmark-circle' : 'ellipse-outline'} tone={tone} size={24} />}
-              onPress={() => role.onChange(value)}
-            />
-          );
-        })}
+        {Object.entries(ROLE_LOOKS).map(([value, look]) => (
+          <RadioRow
+            key={value}
+            {...look}
+            chosen={value === role.value}
+            onPress={() => role.onChange(value)}
+          />
+        ))}
       </Section>
       <Section title="Tags" bare>
         <TagPicker value={tagIds.value} onChange={tagIds.onChange} error={fieldState.error?.message} />

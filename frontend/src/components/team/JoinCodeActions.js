@@ -1,10 +1,10 @@
 import { formatJoinCode, JOINING_STEPS } from '@picket/core';
 import { useState } from 'react';
 import { revokeJoinCode } from '../../api/team';
-import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
+import { useAnnounce } from '../../context/FeedbackContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useOrganization } from '../../context/SessionContext';
-import { useAction } from '../../hooks/useAction';
+import { useAction, useConfirmedAction } from '../../hooks/useAction';
 import { ActionButton, Row, Section } from '../ui';
 import MailCodeSheet from './MailCodeSheet';
 
@@ -20,7 +20,6 @@ export default function JoinCodeActions({ code, children }) {
   const { sharing } = useAdapters();
   const organization = useOrganization();
   const announce = useAnnounce();
-  const confirm = useConfirm();
   const [mailing, setMailing] = useState(false);
 
   const copy = useAction(async () => {
@@ -31,7 +30,7 @@ export default function JoinCodeActions({ code, children }) {
     () => sharing.shareText(`Join ${organization.name} on Picket. ${JOINING_STEPS} ${formatJoinCode(code)}`),
     "Couldn't share, retry",
   );
-  const revoke = useAction(revokeJoinCode, "Couldn't revoke, retry");
+  const revoke = useConfirmedAction(() => REVOKE, revokeJoinCode, "Couldn't revoke, retry");
 
   return (
     <>
@@ -46,7 +45,7 @@ export default function JoinCodeActions({ code, children }) {
         icon="ban"
         label="Revoke code"
         busy={revoke.busy}
-        onPress={async () => (await confirm(REVOKE)) && revoke.run(code)}
+        onPress={() => revoke.run(code)}
       />
       <MailCodeSheet code={code} visible={mailing} onClose={() => setMailing(false)} />
     </>

@@ -1,4 +1,4 @@
-import { ROLE_NAMES, seesEverything } from '@picket/core';
+import { ROLE_NAMES, seesEverything, seesNothing } from '@picket/core';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import TagChips from '../tags/TagChips';
@@ -6,7 +6,6 @@ import { Panel, Pill, Stack, Words } from '../ui';
 import Monogram from './Monogram';
 
 export default function MemberCard({ member, isYou, isLeaving, onPress }) {
-  const seesNothing = !seesEverything(member) && member.tagIds.length === 0;
   return (
     <Panel onPress={onPress} style={styles.card}>
       <Monogram name={member.name} />
@@ -21,7 +20,9 @@ export default function MemberCard({ member, isYou, isLeaving, onPress }) {
           {member.email}
         </Words>
         <TagChips tagIds={member.tagIds} max={2} style={styles.below} />
-        {seesNothing && <Pill tone="warn" icon="eye-off" label="No tags, sees nothing" style={styles.flag} />}
+        {seesNothing(member) && (
+          <Pill tone="warn" icon="eye-off" label="No tags, sees nothing" style={styles.flag} />
+        )}
         {isLeaving && <Pill tone="warn" icon="hourglass" label="Asked for deletion" style={styles.flag} />}
       </View>
     </Panel>

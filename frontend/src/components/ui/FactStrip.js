@@ -10,7 +10,7 @@ export default function FactStrip({ facts, style }) {
     <Panel style={[styles.strip, style]}>
       {facts.map(({ label, value, tone }, index) => (
         <View key={label} accessible style={[styles.fact, index > 0 && styles.ruled]}>
-          <Words variant="strong" tone={tone} center numberOfLines={2}>
+          <Words variant="strong" tone={tone} center numberOfLines={4}>
             {value}
           </Words>
           <Words variant="tiny" tone="muted" center>

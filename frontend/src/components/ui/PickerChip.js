@@ -3,7 +3,7 @@ import ChoiceChip from './ChoiceChip';
 import OptionSheet from './OptionSheet';
 
 /** A filter chip that opens its `options` and then names the chosen one. `anyLabel` is the choice of none. */
-export default function PickerChip({ label, anyLabel, icon, options, value, onChange }) {
+export default function PickerChip({ label, anyLabel, anyIcon, icon, options, value, onChange }) {
   const [open, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
   return (
@@ -19,7 +19,7 @@ export default function PickerChip({ label, anyLabel, icon, options, value, onCh
       <OptionSheet
         title={label}
         visible={open}
-        options={[{ value: null, label: anyLabel }, ...options]}
+        options={[{ value: null, label: anyLabel, icon: anyIcon }, ...options]}
         value={value}
         onChange={onChange}
         onClose={() => setOpen(false)}

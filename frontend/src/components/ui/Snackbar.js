@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, Platform } from 'react-native';
 import { useWindowInsets } from '../../context/WindowInsetsContext';
-import { corner, space, themedStyles } from '../../theme';
+import { corner, space, themedStyles, useColors } from '../../theme';
 import Icon from './Icon';
 import Rise from './Rise';
 import Words from './Words';
@@ -11,6 +11,7 @@ const LIFT = 84;
 
 export default function Snackbar({ message, tone }) {
   const styles = useStyles();
+  const { ink, tint } = useColors().tones[tone];
   const insets = useWindowInsets();
   // iOS has no live regions.
   useEffect(() => {
@@ -18,7 +19,11 @@ export default function Snackbar({ message, tone }) {
   }, [message]);
 
   return (
-    <Rise role="alert" aria-live="polite" style={[styles.snackbar, { bottom: insets.bottom + LIFT }]}>
+    <Rise
+      role="alert"
+      aria-live="polite"
+      style={[styles.snackbar, { bottom: insets.bottom + LIFT, borderColor: ink, backgroundColor: tint }]}
+    >
       <Icon name={tone === 'good' ? 'checkmark-circle' : 'alert-circle'} tone={tone} size={22} />
       <Words variant="label" style={styles.message}>
         {message}
@@ -38,8 +43,6 @@ const useStyles = themedStyles((colors) => ({
     padding: space.md,
     borderRadius: corner.control,
     borderWidth: 1,
-    borderColor: colors.hairline,
-    backgroundColor: colors.surface,
     boxShadow: colors.floatingShadow,
     pointerEvents: 'none',
   },

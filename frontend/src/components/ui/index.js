@@ -4,6 +4,7 @@ export { default as BlankSlate } from './BlankSlate';
 export { default as CardList } from './CardList';
 export { default as ChipRail } from './ChipRail';
 export { default as ChoiceChip } from './ChoiceChip';
+export { default as ChoiceGrid } from './ChoiceGrid';
 export { default as CountTabs } from './CountTabs';
 export { default as CountTile } from './CountTile';
 export { default as Dial } from './Dial';

@@ -72,17 +72,16 @@ function AssetDetail({ asset, deleting, navigation: { navigate, goBack } }) {
           disabled={exporting.busy}
           onPress={() => exporting.run(asset)}
         />
-        {canManage && (
-          <Row
-            destructive
-            icon="trash"
-            label="Delete asset"
-            trailing={null}
-            disabled={deleting.busy}
-            onPress={() => deleting.run([asset])}
-          />
-        )}
       </Section>
+      {canManage && (
+        <ActionButton
+          kind="destructive"
+          icon="trash"
+          label="Delete asset"
+          busy={deleting.busy}
+          onPress={() => deleting.run([asset])}
+        />
+      )}
     </Page>
   );
 }

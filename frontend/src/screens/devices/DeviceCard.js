@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { revokeDevice, rotateDevice } from '../../api/devices';
 import { ActionButton, IconDisc, Panel, Pill, Stack, Words } from '../../components/ui';
 import { HINDRANCE_WORDS } from '../../constants/hindrances';
-import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
-import { useAction } from '../../hooks/useAction';
+import { useAnnounce } from '../../context/FeedbackContext';
+import { useAction, useConfirmedAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { useScannerState } from '../../hooks/useScanning';
 import { elapsedSince } from '../../utils/times';
@@ -22,29 +22,29 @@ function pillOf({ standing, hindrance }) {
   return { ...STANDING_LOOKS.hindered, label: summary, icon };
 }
 
+const revocationQuestion = ({ userName }, isThisPhone) => ({
+  title: isThisPhone ? 'Revoke this phone?' : `Revoke ${userName}'s phone?`,
+  message:
+    'It stops scanning and getting alerts at once, and erases its Picket data when it next connects. Using it again takes a password.',
+  confirmLabel: 'Revoke device',
+  destructive: true,
+});
+
 function DeviceActions({ device, isThisPhone }) {
-  const confirm = useConfirm();
   const announce = useAnnounce();
 
   const rotate = useAction(async (firebase) => {
     await rotateDevice(firebase, device.id);
     announce('Credentials rotated. The phone fetches new ones by itself.');
-  });
-  const revoke = useAction(async (firebase) => {
-    await revokeDevice(firebase, device.id);
-    if (!isThisPhone) announce('Device revoked');
-  });
-
-  async function askToRevoke() {
-    const sure = await confirm({
-      title: isThisPhone ? 'Revoke this phone?' : `Revoke ${device.userName}'s phone?`,
-      message:
-        'It stops scanning and getting alerts at once, and erases its Picket data when it next connects. Using it again takes a password.',
-      confirmLabel: 'Revoke device',
-      destructive: true,
-    });
-    if (sure) await revoke.run();
-  }
+  }, "Couldn't rotate, retry");
+  const revoke = useConfirmedAction(
+    () => revocationQuestion(device, isThisPhone),
+    async (firebase) => {
+      await revokeDevice(firebase, device.id);
+      if (!isThisPhone) announce('Device revoked');
+    },
+    "Couldn't revoke, retry",
+  );
 
   return (
     <Stack row wrap gap="sm">
@@ -56,7 +56,7 @@ function DeviceActions({ device, isThisPhone }) {
         onPress={rotate.run}
         style={styles.wide}
       />
-      <ActionButton kind="plain" size="small" label="Revoke" busy={revoke.busy} onPress={askToRevoke} />
+      <ActionButton kind="plain" size="small" label="Revoke" busy={revoke.busy} onPress={revoke.run} />
     </Stack>
   );
 }

@@ -1,9 +1,12 @@
 import { useNavigationState } from '@react-navigation/native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import AssetMap from '../../components/map/AssetMap';
-import { LoadFailure, LoadingCards, Page } from '../../components/ui';
+import { LoadFailure, Page } from '../../components/ui';
 import { useAssets, useSites } from '../../context/OrgDataContext';
+import { useColors } from '../../theme';
 
 export default function MapScreen({ navigation, route }) {
+  const { fill } = useColors();
   const lists = [useAssets(), useSites()];
   const isPushed = useNavigationState(({ routes }) => routes[0].key !== route.key);
   const onBack = isPushed ? navigation.goBack : undefined;
@@ -20,8 +23,10 @@ export default function MapScreen({ navigation, route }) {
           onRetry={() => failed.forEach(({ retry }) => retry())}
         />
       ) : (
-        <LoadingCards />
+        <ActivityIndicator aria-label="Loading the map" size="large" color={fill} style={styles.waiting} />
       )}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ waiting: { flex: 1 } });

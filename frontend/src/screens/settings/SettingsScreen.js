@@ -3,10 +3,9 @@ import PhoneHealthRow from '../../components/scanning/PhoneHealthRow';
 import ScanSwitchRow from '../../components/scanning/ScanSwitchRow';
 import PersonPanel from '../../components/team/PersonPanel';
 import { ActionButton, Banner, Page, Row, Section, Words } from '../../components/ui';
-import { useConfirm } from '../../context/FeedbackContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useHasRole, useMember, useOrganization, useSession } from '../../context/SessionContext';
-import { useAction } from '../../hooks/useAction';
+import { useConfirmedAction } from '../../hooks/useAction';
 import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 
 const SIGN_OUT = {
@@ -21,10 +20,10 @@ export default function SettingsScreen({ navigation }) {
   const isAdmin = useHasRole('admin');
   const isManager = useHasRole('manager');
   const { device } = useAdapters();
-  const confirm = useConfirm();
   const endSession = useSession((session) => session.signOut);
-  const signOut = useAction(
-    async () => (await confirm(SIGN_OUT)) && endSession(),
+  const signOut = useConfirmedAction(
+    () => SIGN_OUT,
+    () => endSession(),
     "Couldn't sign out, retry",
   );
   const deletion = useDeletionRequest();
@@ -54,7 +53,7 @@ export default function SettingsScreen({ navigation }) {
         <Section title="Manage">
           {isAdmin && <Row icon="people" label="Team" onPress={opens('Team')} />}
           <Row icon="pricetags" label="Tags" onPress={opens('Tags')} />
-          {isAdmin && <Row icon="hardware-chip" label="Devices" onPress={opens('Devices')} />}
+          {isAdmin && <Row icon="phone-portrait" label="Devices" onPress={opens('Devices')} />}
           {isAdmin && <Row icon="business" label="Organization" onPress={opens('Organization')} />}
         </Section>
       )}

@@ -1,10 +1,11 @@
-import { formatJoinCode, formatNumber, joinCodeState, ROLE_NAMES } from '@picket/core';
+import { formatJoinCode, formatNumber, joinCodeState, ROLE_NAMES, seesNothing } from '@picket/core';
 import { StyleSheet } from 'react-native';
 import TagChips from '../../components/tags/TagChips';
 import JoinCodeActions from '../../components/team/JoinCodeActions';
 import JoinCodePill from '../../components/team/JoinCodePill';
 import Monogram from '../../components/team/Monogram';
 import {
+  Banner,
   FactStrip,
   LoadingCards,
   Page,
@@ -15,6 +16,7 @@ import {
   WhenLoaded,
   Words,
 } from '../../components/ui';
+import { NO_TAGS_WARNING } from '../../constants/roles';
 import { useNow } from '../../hooks/useNow';
 import { useJoinCodes, useMembers } from '../../hooks/useTeam';
 import { space } from '../../theme';
@@ -81,6 +83,7 @@ export default function JoinCodeScreen({ navigation, route }) {
           <TagChips tagIds={tagIds} style={styles.tags} />
         </Panel>
         <FactStrip facts={facts} />
+        {state === 'open' && seesNothing(joinCode) && <Banner {...NO_TAGS_WARNING} />}
       </Stack>
       {state === 'open' ? <JoinCodeActions code={code}>{joined}</JoinCodeActions> : joined}
     </Page>
