@@ -4,10 +4,11 @@ import { Timestamp } from 'firebase-admin/firestore';
 import { commitOptimistically, stageIfUnchanged } from './conflicts.js';
 
 const BEACON_FIELDS = ['beaconUuid', 'beaconMajor', 'beaconMinor'];
-const TRACKED_FIELDS = ['name', 'tagIds', 'status', 'lastSeenAt', 'tracking', 'followUpAt', 'missingSince'];
+// Decoding fields is much of an upload's work, so each reader takes only its own.
+const HEARD_FIELDS = [...BEACON_FIELDS, 'name', 'tagIds', 'tracking', 'status', 'missingSince'];
+const REVISED_FIELDS = ['name', 'tagIds', 'tracking', 'lastSeenAt', 'followUpAt'];
 
-export const readAssets = (db, refs) =>
-  db.getAll(...refs, { fieldMask: [...BEACON_FIELDS, ...TRACKED_FIELDS] });
+export const readAssets = (db, refs) => db.getAll(...refs, { fieldMask: HEARD_FIELDS });
 
 export const stateOf = (asset) => JSON.parse(asset.get('tracking') ?? 'null');
 
@@ -36,10 +37,7 @@ export function reviseAssets(ctx, found, stage) {
     const assets =
       attempt === 0
         ? found
-        : await readAssets(
-            ctx.db,
-            found.map(({ ref }) => ref),
-          );
+        : await ctx.db.getAll(...found.map(({ ref }) => ref), { fieldMask: REVISED_FIELDS });
     return {
       staged: stage(
         batch,
