@@ -50,6 +50,8 @@ export function startEmulators({ functionsSource = 'dev/functions' } = {}) {
     env: {
       XDG_CONFIG_HOME: home,
       TMPDIR: home,
+      // The CLI would ask npm for the newest SDK at every start.
+      npm_config_offline: 'true',
       FUNCTIONS_EMULATOR_PARALLEL: '4',
       FUNCTIONS_DISCOVERY_TIMEOUT: '120',
     },
