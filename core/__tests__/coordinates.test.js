@@ -31,6 +31,13 @@ test.each([
   '41:52:30N 87:37:30W',
   `41 deg 52' 30.00" N, 87 deg 37' 30.00" W`,
   '41 52 30 -87 37 30',
+  '41-52-30.0N 087-37-30.0W',
+  '41.875 N - 87.625 W',
+  'lng, lat\n[-87.625, 41.875]',
+  'Lat, Lng\n87.625W 41.875N',
+  'Northing,Easting,Latitude,Longitude\n4636090,448130,41.875,-87.625',
+  'https://maps.example/search/41.875,+-87.625?entry=tts',
+  'https://maps.example/?cp=41.875~-87.625&lvl=16',
   'Lat: 41.875, Long: -87.625',
   '{"lng": -87.625, "lat": 41.875}',
   'Latitude 41.875\r\nLongitude -87.625',
@@ -57,6 +64,26 @@ test('reads an outline, past a title, a heading and empty lines', () => {
 });
 
 test.each([
+  '1 41.1N 12.1E\n2 41.2N 12.2E\n3 41.3N 12.1E',
+  '1 41 06 N 12 06 E\n2 41 12 N 12 12 E\n3 41 18 N 12 06 E',
+  '1. 41.1, 12.1\n2. 41.2, 12.2\n3. 41.3, 12.1',
+  'P7\t41,1\t12,1\nP8\t41,2\t12,2\nP9\t41,3\t12,1',
+  'X,Y\n12.1,41.1\n12.2,41.2\n12.1,41.3',
+  'POINT_X,POINT_Y\n12.1,41.1\n12.2,41.2\n12.1,41.3',
+  'lat, lng\n[41.1, 12.1],\n[41.2, 12.2],\n[41.3, 12.1]',
+  'No Lon Lat\n1 12.1 41.1\n2 12.2 41.2\n3 12.1 41.3',
+  'Point,Longitude,Latitude,Height\n"Gate, north",12.1,41.1,180\nB,12.2,41.2,181\nC,12.1,41.3,',
+])("reads the surveyor's list %j", (text) => {
+  expect(read(text)).toBe('41.10000, 12.10000 | 41.20000, 12.20000 | 41.30000, 12.10000');
+});
+
+test.each([
+  ['1 41.875N 87.625W', /^Enter a latitude and a longitude/],
+  ['48.137 - 11.575', /^Put a comma between/],
+  ['48,137° N, 11,575° O', /Write E or W$/],
+  ['[11.575, 48.137]', /^Numbers in square brackets/],
+  ['gate 41 52 30 N 87 37 30 W\n41 52 31 N 87 37 30 W\n41 52 31 N 87 37 31 W', /^Line 1: Enter/],
+  ['Lat,Lng\n1,\n2,\n3,', /^Line 2: Enter/],
   ['', /^Enter a latitude and a longitude/],
   ['12 Mill Road, Unit 4', /^Enter a latitude and a longitude/],
   ['41.875', /^Enter a latitude and a longitude/],

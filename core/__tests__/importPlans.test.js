@@ -115,10 +115,16 @@ describe('a plan', () => {
     expect(reasonsOf(plan)).toEqual([expect.stringMatching(/^2: Another row has the same Picket ID/)]);
   });
 
+  test('keeps a serial number whose last digits a spreadsheet turned to zeros', () => {
+    const organization = organizationOf([{ name: 'Modem', serial: '8944123456789012345' }]);
+    const plan = planOf('Name,Serial,Picket ID\nRouter,8944123456789010000,asset-0', organization);
+    expect(plan.writes.map(({ values }) => values)).toEqual([{ name: 'Router' }]);
+  });
+
   test('is blocked when a wrong column would make too many tags', () => {
     const rows = Array.from({ length: 1001 }, (_, n) => `Tool ${n},T${n}`);
-    expect(planOf(['Name,Tag', ...rows].join('\n')).problem).toMatch(/would create 1,001 tags/);
-    expect(planOf(['Name,Tag', ...rows.slice(1)].join('\n')).problem).toBeNull();
+    expect(planOf(['Name,Tags', ...rows].join('\n')).problem).toMatch(/would create 1,001 tags/);
+    expect(planOf(['Name,Tags', ...rows.slice(1)].join('\n')).problem).toBeNull();
   });
 });
 

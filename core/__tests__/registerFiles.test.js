@@ -76,12 +76,42 @@ describe('a file as spreadsheets and people save it', () => {
       'with formatted numbers',
       csv(';').replace('65535', '65 535').replace('1200', '1.200E+03').replace('40000', '40000.0'),
     ],
+    ['with failed formulas', csv().replace('Ladder,,,,,', 'Ladder,#REF!,#NV,#N/A,#N/A,#VALUE!')],
+    ['with text kept by a formula', csv().replace('00123', '="00123"')],
+    ['with invisible marks', csv().replaceAll('Tools', 'Tools\u200b').replace('Major', '\u200eMajor')],
+    ['with numbers marked as hexadecimal', csv().replace('65535', '0xFFFF').replace('1200', '0X04b0')],
     ['with words for nothing', csv().replace('Ladder,,,,,', 'Ladder,N/A,-,none,-,-')],
   ])('reads the same %s', (_, text) => expect(valuesOf(text)).toEqual(VALUES));
 
   test('needs no header when its rows hold beacons', () => {
     expect(valuesOf('Säge, groß;00112233-4455-6677-8899-AABBCCDDEEFF;0;65535')).toEqual([
       { name: 'Säge, groß', beaconUuid: UUID, beaconMajor: 0, beaconMinor: 65535 },
+    ]);
+  });
+
+  test('reads hexadecimal where the header says so, though every digit is decimal', () => {
+    const text = `Name,UUID,Major (HEX),minor_hex\nSaw,${UUID},2711,0010\nAxe,,,\nBar,${UUID},1,1.00E+02`;
+    expect(valuesOf(text)).toEqual([
+      { name: 'Saw', beaconUuid: UUID, beaconMajor: 10_001, beaconMinor: 16 },
+      { name: 'Axe' },
+      undefined,
+    ]);
+    expect(reasonsOf(text)).toEqual([expect.stringMatching(/^4: Minor is “0x1.00E\+02”/)]);
+  });
+
+  test.each(['no serial', 'No S/N', 'Not available', 'n.a.', '0', 'xxx', 'ohne'])(
+    'does not take %j for a serial number',
+    (words) => {
+      expect(valuesOf(`Name,Serial\nClamp,${words}\nVice,NO 12`)).toEqual([
+        { name: 'Clamp' },
+        { name: 'Vice', serial: 'NO 12' },
+      ]);
+    },
+  );
+
+  test('does not take the labels of a title block for its header', () => {
+    expect(valuesOf('Name:,Ann,Department:,Plant\n\nItem,Make,Cost\nDrill,Acme,3')).toEqual([
+      { name: 'Drill' },
     ]);
   });
 
@@ -110,6 +140,16 @@ describe('columns', () => {
     ['ID,Bezeichnung,Seriennummer,Kategorie', [null, 'name', 'serial', 'tags']],
     ['UUID,Title (required)', [null, 'name']],
   ])('%s are matched by their usual names', (header, fields) => expect(fieldsOf(header)).toEqual(fields));
+
+  test.each([
+    ['Item,Description\n1,Drill\n2,Saw\nTotal,', { name: 'Drill' }],
+    ['Item,Description\nDrill,Blunt', { name: 'Drill', notes: 'Blunt' }],
+    ['Name,Model\n101,Van', { name: '101' }],
+    ['Tag,Name\nT-01,Drill\nT-02,Saw\nT-03,Axe', { name: 'Drill', serial: 'T-01' }],
+    ['Tag,Name\nCrew 1,Drill\nCrew 2,Saw\nCrew 3,Axe', { name: 'Drill', tags: ['Crew 1'] }],
+  ])('with two meanings are told by their cells in %j', (text, values) => {
+    expect(valuesOf(text)[0]).toEqual(values);
+  });
 
   test('can be corrected, and several can feed the tags and the notes', () => {
     const corrections = [

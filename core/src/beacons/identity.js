@@ -1,10 +1,12 @@
-// Word processors turn hyphens into other dashes, and pasted text can carry zero-width spaces.
-const UUID_DECORATION = /[\s{}\-\u2010-\u2015\u2212\u200b]/g;
+import { visibleText } from '../text.js';
+
+// A label such as "Proximity UUID:" is often copied too, and word processors turn hyphens into other dashes.
+const UUID_DECORATION = /^[a-z:\s]{0,20}uuid|[\s{}<>"'“”:\-\u2010-\u2015\u2212]/g;
 const UUID_GROUPS = /^(?:0x)?([0-9a-f]{8})([0-9a-f]{4})([0-9a-f]{4})([0-9a-f]{4})([0-9a-f]{12})$/;
 
 /** A UUID in lower case with dashes, however it was typed; null when the text is not one. */
 export function normalizeUuid(text) {
-  const match = UUID_GROUPS.exec(text.replace(UUID_DECORATION, '').toLowerCase());
+  const match = UUID_GROUPS.exec(visibleText(text).toLowerCase().replace(UUID_DECORATION, ''));
   return match ? match.slice(1).join('-') : null;
 }
 

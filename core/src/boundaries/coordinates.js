@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits.js';
+import { isHeading, underHeading, withoutNumbering } from './coordinateLists.js';
 import { BOUNDARY_PROBLEMS } from './problems.js';
 
 const MOST_CHARACTERS = 20_000;
@@ -14,9 +15,18 @@ const HALF = /^L?(H[nDS][nm]{0,2}|[nDS][nm]{0,2}H?),*$/;
 const PAIRS_IN_LINKS = [
   /!3d(-?[\d.]+)!4d(-?[\d.]+)/,
   /mlat=(-?[\d.]+)&mlon=(-?[\d.]+)/,
-  /\b(?:q|query|ll|coordinate)=(-?[\d.]+)(?:,|%2c)\+?(-?[\d.]+)/,
-  /(?:@|^geo:)(-?[\d.]+),(-?[\d.]+)/,
+  /\b(?:(?:q|query|ll|coordinate)=|(?:search|place)\/(?=-?\d+\.))(-?[\d.]+)(?:,|%2c)(?:\+|%20)?(-?[\d.]+)/,
+  /(?:@|^geo:|\b(?:center|cp)=)(-?[\d.]+)(?:[,~]|%2c|%7e)(-?[\d.]+)/,
   /map=[\d.]+\/(-?[\d.]+)\/(-?[\d.]+)/,
+];
+
+const AMBIGUITIES = [
+  [/[\d°'"] +[-–—] +\d/, 'Put a comma between the two numbers, and any minus sign right before its number'],
+  [/[\d°'"″] ?o$/, 'O is east in some languages and west in others. Write E or W'],
+  [
+    /^\[[^a-z]*$/,
+    'Numbers in square brackets come in either order. Put “lng, lat” or “lat, lng” on a line above them',
+  ],
 ];
 
 /** Kinds: D degrees, m minutes, S a signed number, n any other, H a hemisphere, L a label, and a comma. */
@@ -33,9 +43,10 @@ function readToken([text, sign, digits, unit]) {
 function tokensOf(line) {
   const plain = line
     .replace(/[\u2010-\u2015\u2212]/g, '-')
+    .replace(/\b(\d{1,3})-(\d\d)-(?=\d\d)/g, '$1 $2 ')
     .replace(/[º˚]|deg(rees)?/g, '°')
     .replace(/[’′´]/g, "'");
-  const pointed = /\.\d/.test(plain) ? plain : plain.replace(/(\d+),(\d+)/g, '$1.$2');
+  const pointed = /\.\d/.test(plain) ? plain : plain.replace(/(\d),(\d+)/g, '$1.$2');
   return [...pointed.matchAll(TOKEN)].map(readToken);
 }
 
@@ -59,14 +70,16 @@ function readAngle(tokens) {
     axis: axes[0],
     partCount: parts.length,
     marked: /[DH]/.test(kinds),
+    hasDegreeSign: kinds.includes('D'),
   };
 }
 
-/** Every way to cut the tokens into two angles written alike: "1 41.8 -87.6" and "41 52.5 N" have none. */
+/** Every way to cut the tokens into two angles written alike: "1 41.8N 87.6W" and "41 52.5 N" have none. */
 function readings(tokens) {
   return tokens
     .map((_, cut) => [readAngle(tokens.slice(0, cut)), readAngle(tokens.slice(cut))])
-    .filter(([a, b]) => a && b && a.marked === b.marked && (a.marked || a.partCount === b.partCount));
+    .filter(([a, b]) => a && b && a.marked === b.marked)
+    .filter(([a, b]) => a.partCount === b.partCount || (a.hasDegreeSign && b.hasDegreeSign));
 }
 
 function readPoint(line) {
@@ -75,6 +88,8 @@ function readPoint(line) {
     if (pair) return readPoint(`${pair[1]}; ${pair[2]}`);
     return { problem: 'That link holds no coordinates. Open it and copy the two numbers' };
   }
+  const [, ambiguity] = AMBIGUITIES.find(([pattern]) => pattern.test(line)) ?? [];
+  if (ambiguity) return { problem: ambiguity };
   const tokens = tokensOf(line);
   const found = tokens.length <= 16 ? readings(tokens) : [];
   if (found.length !== 1) return { problem: UNREADABLE };
@@ -89,11 +104,15 @@ function readPoint(line) {
   return { point: { lat: lat.value, lng: lng.value } };
 }
 
-/** A heading such as "Longitude, Latitude" says that the columns under it are the other way round. */
-const namesLongitudeFirst = (line) => /\b(lng|lon|long|longitude)\b.*\blat/.test(line);
+function readLines(lines, heading) {
+  const read = (line) => readPoint(heading ? underHeading(heading, line) : line);
+  const results = lines.map(read);
+  return results.some(({ point }) => point) ? results : withoutNumbering(lines).map(read);
+}
 
 /** Words, perhaps with a plot number or a year, and nothing like an angle. */
-const isTitle = (line) => !/°|\d[.,]\d|:\/\//.test(line) && tokensOf(line).some(({ kind }) => kind === '?');
+const isTitle = (line) =>
+  !/°|\d[.,]\d|\d ?[ns][ ,]+\d|:\/\//.test(line) && tokensOf(line).some(({ kind }) => kind === '?');
 
 /** Reads positions as people type or paste them, one a line. Gives `{ points }` or `{ problem }`. */
 export function parseCoordinates(text) {
@@ -109,8 +128,11 @@ export function parseCoordinates(text) {
   // A ring may repeat its first point at the end.
   if (lines.length > LIMITS.corners.max + 1) return tooMany;
 
-  const swapped = all.some(({ line, number }) => number < lines[0].number && namesLongitudeFirst(line));
-  const results = lines.map(({ line }) => readPoint(swapped ? `lng ${line}` : line));
+  const headings = all.filter(({ line, number }) => number < lines[0].number && isHeading(line));
+  const results = readLines(
+    lines.map(({ line }) => line),
+    headings.at(-1)?.line,
+  );
   const failed = results.findIndex(({ problem }) => problem);
   if (failed < 0) return { points: results.map(({ point }) => point) };
   if (lines.length === 1) return results[0];

@@ -22,7 +22,7 @@ export const REGISTER_FIELDS = {
     label: 'Tags',
     merges: true,
     aliases: `tags, tag, labels, groups, group, category, categories, department, team, kategorie, gruppe,
-      catégorie, categoría`,
+      abteilung, catégorie, categoría`,
   },
   notes: {
     label: 'Notes',
@@ -30,7 +30,7 @@ export const REGISTER_FIELDS = {
     aliases: `notes, note, comments, comment, remarks, description, item description, asset description,
       notizen, bemerkung, bemerkungen, beschreibung, remarques, notas`,
   },
-  beaconUuid: { label: 'Beacon UUID', aliases: 'beacon uuid, ibeacon uuid, proximity uuid, uuid' },
+  beaconUuid: { label: 'Beacon UUID', aliases: 'beacon uuid, ibeacon uuid, proximity uuid, proximity, uuid' },
   beaconMajor: { label: 'Major', aliases: 'major, beacon major, ibeacon major, major id, major number' },
   beaconMinor: { label: 'Minor', aliases: 'minor, beacon minor, ibeacon minor, minor id, minor number' },
   id: { label: 'Picket ID', aliases: 'picket id' },
@@ -40,7 +40,7 @@ export const BEACON_FIELDS = ['beaconUuid', 'beaconMajor', 'beaconMinor'];
 
 const LONGEST_HEADER = 100;
 // Shelf wraps a custom field's header as "cf: Serial number,type:text". Templates add "(required)".
-const HEADER_DECORATION = /^cf:|,\s*type:.*$|\(.*\)/g;
+const HEADER_DECORATION = /^cf:|,\s*type:.*$|\(.*\)|[ _](?:hex|dec)$/g;
 const NUMBER_SIGN = /#|\b(?:no|nr|num)\b/g;
 
 const headerKey = (header) =>
@@ -55,12 +55,23 @@ const ALIAS_KEYS = Object.entries(REGISTER_FIELDS).map(([field, { aliases }]) =>
   aliases.split(',').map(headerKey),
 ]);
 
-/** The field of each column by its header, or null. Each field takes its one likeliest column. */
-export function fieldsByHeader(headers) {
-  const keys = headers.map(headerKey);
+const holdsWords = (cells) => cells.filter((cell) => /\p{L}/u.test(cell)).length > cells.length / 2;
+const holdsCodes = (cells) =>
+  cells.length > 2 && new Set(cells).size === cells.length && cells.every((cell) => /^\S*\d$/.test(cell));
+
+/**
+ * The field of each column by its header, or null. Each field takes its one likeliest column.
+ * `cellsOf(column)` settles headers with two meanings: "Item" may count lines, and "Tag" may be a sticker.
+ */
+export function fieldsByHeader(headers, cellsOf = () => []) {
+  const keys = headers
+    .map(headerKey)
+    .map((key, column) => (key === 'tag' && holdsCodes(cellsOf(column)) ? headerKey('tag number') : key));
+  const holdsNames = (column) => keys[column].endsWith('name') || holdsWords(cellsOf(column));
   const fields = headers.map(() => null);
   for (const [field, aliases] of ALIAS_KEYS) {
-    const column = aliases.map((alias) => keys.indexOf(alias)).find((at) => at >= 0 && !fields[at]);
+    const free = aliases.map((alias) => keys.indexOf(alias)).filter((at) => at >= 0 && !fields[at]);
+    const column = free.find((at) => field !== 'name' || holdsNames(at)) ?? free[0];
     if (column !== undefined) fields[column] = field;
   }
   // With no major or minor beside it, a plain "UUID" is the other register's own record id.

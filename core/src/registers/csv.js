@@ -1,9 +1,12 @@
 import Papa from 'papaparse';
+import { visibleText } from '../text.js';
 
 // A spreadsheet would run the first kind as a formula, and strip or round the digits of the others.
 const AT_RISK = String.raw`'*(?:[=+\-@\t\r]|(?:0\d+|\d{12,}|\d+(?:[.,]\d+)?e[+-]?\d+)$)`;
 const NEEDS_TEXT_MARK = new RegExp(`^${AT_RISK}`, 'i');
 const TEXT_MARK = new RegExp(`^'(?=${AT_RISK})`, 'i');
+// How other programs' exports keep a number's leading zeros: ="00123".
+const TEXT_FORMULA = /^="([^"]*)"$/;
 
 /**
  * Records as a CSV file that spreadsheets open as UTF-8. Each column is `[header, valueOf(record)]`.
@@ -18,7 +21,7 @@ export function writeCsv(columns, records) {
   return `${Papa.BYTE_ORDER_MARK}${Papa.unparse(rows, { quotes, escapeFormulae: NEEDS_TEXT_MARK })}\r\n`;
 }
 
-const cleanCell = (cell) => cell && cell.trim().replace(TEXT_MARK, '');
+const cleanCell = (cell) => cell && cell.trim().replace(TEXT_FORMULA, '$1').replace(TEXT_MARK, '');
 
 /** Papa Parse takes a quote as one only at the very start of a cell, and people type a space before it. */
 function closeUpQuotes(text, delimiter) {
@@ -47,5 +50,6 @@ export function readCsv(text, delimiter, maxRows) {
   return { rows, brokenRow };
 }
 
-/** Text with one kind of line end, one kind of space, and each accent joined to its letter. */
-export const plainText = (text) => text.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').normalize('NFC');
+/** Visible text with one kind of line end, one kind of space, and each accent joined to its letter. */
+export const plainText = (text) =>
+  visibleText(text).replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').normalize('NFC');

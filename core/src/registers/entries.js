@@ -4,7 +4,12 @@ import { fieldsByHeader, REGISTER_FIELDS } from './columns.js';
 import { assetRowsOf } from './register.js';
 import { readTagList } from './tagLists.js';
 
-const NOTHING = /^(?:[-–—?]+|#?n\/?a|none|null|unknown|tb[acd])$/i;
+const NOTHING = /^(?:[-–—?]+|#?n[/.]?a\.?|none|null|unknown|tb[acd])$/i;
+// Taken for a serial number, one of these would make two tools the same asset.
+const NO_SERIAL =
+  /^(?:0+|x+|\.+|nil|nsn|missing|various|illegible|unreadable|not? [a-z /.#]+|ohne|keine|unbekannt|k\. ?a\.)$/i;
+const FAILED_FORMULA =
+  /^#(?:N\/[AD]|NV|[¡¿]?(?:REF|VALUE|NAME|NUM|DIV\/0|BEZUG|WERT|VALEUR|VALOR|NOM|NOMBRE)[!?])$/;
 const TOTALS = /^(?:(?:grand |sub[ -]?)?totals?|summe|gesamt)(?::.*)?$/i;
 const ROUNDED = /^\d(?:[.,]\d+)?e\+\d+$/i;
 const SHOWN_CHARACTERS = 40;
@@ -12,12 +17,13 @@ const SHOWN_CHARACTERS = 40;
 const orNothing = (cell) => (NOTHING.test(cell) ? '' : cell);
 const quoted = (text) => `“${text.length > SHOWN_CHARACTERS ? `${text.slice(0, SHOWN_CHARACTERS)}…` : text}”`;
 
-/** Undoes number formats that lose no digit: 40 000, 12.0 and 1.200E+03. The schema judges the rest. */
-function plainNumber(cell) {
-  const text = orNothing(cell)
-    .normalize('NFKC')
-    .replace(/(\d)[ '’](?=\d{3}$)/, '$1')
-    .replace(/[.,]00?$/, '');
+/** Undoes number formats that lose no digit: 0x04B0 and 1.200E+03. The schema judges the rest. */
+function plainNumber(cell, isHex) {
+  const text = orNothing(cell);
+  if (text && (isHex || /^0x/i.test(text))) {
+    const hex = text.replace(/^(?:0x)?/i, '0x');
+    return /^0x[\da-f]{1,4}$/i.test(hex) ? String(Number(hex)) : hex;
+  }
   const [, first, rest = '', exponent] = /^(\d)(?:[.,](\d+))?e\+(\d+)$/i.exec(text) ?? [];
   return rest.length === Number(exponent) ? first + rest : text;
 }
@@ -30,7 +36,7 @@ function cellReader(columns) {
   const labels = new Map(notes.filter(needsLabel).map(({ index, header }) => [index, `${header}: `]));
   return (cells, field) =>
     (columnsByField.get(field) ?? [])
-      .filter(({ index }) => cells[index])
+      .filter(({ index }) => cells[index] && !FAILED_FORMULA.test(cells[index]))
       .map(({ index }) => (labels.get(index) ?? '') + cells[index])
       .join('\n');
 }
@@ -63,13 +69,15 @@ function shapeProblem({ cells, top, id, name, serial }) {
  */
 export function readEntries(register, columns) {
   const read = cellReader(columns);
+  const hexFields = columns.filter(({ header }) => /hex/i.test(header)).map(({ field }) => field);
+  const readNumber = (cells, field) => plainNumber(read(cells, field), hexFields.includes(field));
   const first = register.rows[0].cells;
   const top = { width: first.length, headers: register.hasHeader ? first : null };
 
   return assetRowsOf(register).map(({ row, cells }) => {
     const id = read(cells, 'id');
     const name = read(cells, 'name');
-    const serial = orNothing(read(cells, 'serial'));
+    const serial = orNothing(read(cells, 'serial')).replace(NO_SERIAL, '');
     const problem = shapeProblem({ cells, top, id, name, serial });
     if (problem) return { row, name, reason: problem };
 
@@ -79,8 +87,8 @@ export function readEntries(register, columns) {
       notes: read(cells, 'notes'),
       tags: readTagList(orNothing(read(cells, 'tags'))),
       beaconUuid: orNothing(read(cells, 'beaconUuid')),
-      beaconMajor: plainNumber(read(cells, 'beaconMajor')),
-      beaconMinor: plainNumber(read(cells, 'beaconMinor')),
+      beaconMajor: readNumber(cells, 'beaconMajor'),
+      beaconMinor: readNumber(cells, 'beaconMinor'),
     };
     const given = Object.fromEntries(Object.entries(texts).filter(([, text]) => text.length > 0));
     const { data: values, error } = registerValuesSchema.safeParse(given);

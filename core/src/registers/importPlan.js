@@ -22,10 +22,18 @@ const textAspect = (field, same = (given, stored) => given === stored) => ({
   show: (record) => record[field] ?? '',
 });
 
+/** A spreadsheet keeps 15 digits of a number, and writes zeros for the rest. */
+const asSpreadsheetNumber = (serial) =>
+  withoutLeadingZeros(serial).replace(/^\d{16,}$/, (digits) =>
+    digits.slice(0, 15).padEnd(digits.length, '0'),
+  );
+
 /** What an import can change on an asset. */
 const ASPECTS = [
   textAspect('name'),
-  textAspect('serial', (given, stored) => given === stored || given === withoutLeadingZeros(stored)),
+  textAspect('serial', (given, stored) =>
+    [stored, withoutLeadingZeros(stored), asSpreadsheetNumber(stored)].includes(given),
+  ),
   {
     label: 'Tags',
     fields: ['tags'],

@@ -37,9 +37,17 @@ function decode(bytes) {
 const countFilled = (values) => values.filter(Boolean).length;
 const indexOfMost = (numbers) => numbers.indexOf(Math.max(...numbers));
 
+/** A line of a title block, such as "Name:, Ann, Department:, Plant", whose labels look like headers. */
+function isFormLine(cells) {
+  const filled = cells.filter(Boolean);
+  return filled.length > 1 && filled.every((cell, at) => cell.endsWith(':') === (at % 2 === 0));
+}
+
 /** Where the table starts, below any title: at the row that names most fields, or else the first full one. */
 function findTop(rows) {
-  const opening = rows.slice(0, OPENING.rows).map(({ cells }) => cells.slice(0, MAX_COLUMNS));
+  const opening = rows
+    .slice(0, OPENING.rows)
+    .map(({ cells }) => (isFormLine(cells) ? [] : cells.slice(0, MAX_COLUMNS)));
   const named = opening.map((cells) => countFilled(fieldsByHeader(cells)));
   const filled = opening.map(countFilled);
   const widest = Math.max(...filled);
@@ -108,8 +116,9 @@ function samplesOf(rows, index) {
 /** A register's columns as `{ index, header, samples, field }`, each matched to its likeliest field. */
 export function matchColumns(register) {
   const top = register.rows[0].cells.slice(0, MAX_COLUMNS);
-  const fields = register.hasHeader ? fieldsByHeader(top) : fieldsByContent(top);
   const rows = assetRowsOf(register);
+  const cellsOf = (index) => rows.slice(0, OPENING.rows).flatMap(({ cells }) => cells[index] || []);
+  const fields = register.hasHeader ? fieldsByHeader(top, cellsOf) : fieldsByContent(top);
   return top
     .map((cell, index) => ({
       index,

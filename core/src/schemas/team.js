@@ -3,6 +3,7 @@ import { BAD_JOIN_CODE, normalizeJoinCode } from '../access/joinCodes.js';
 import { ROLES } from '../access/roles.js';
 import { LIMITS } from '../limits.js';
 import { unique } from '../lists.js';
+import { visibleText } from '../text.js';
 import { idField, nameField, tagIdsField, wholeNumberField } from './fields.js';
 
 const EMAIL_LENGTH = 254;
@@ -12,10 +13,13 @@ const INVITATIONS_PER_CALL = 100;
 const BAD_EMAIL = 'Enter an email address, like sam@example.com';
 const BAD_TIME_ZONE = 'Choose a time zone by name, like America/Chicago';
 
+/** Undoes what copying a link and a phone's curly apostrophes do to addresses. */
+const plainAddresses = (text) =>
+  visibleText(text).toLowerCase().replaceAll('mailto:', '').replaceAll('’', "'").trim();
+
 const emailField = z
   .string(BAD_EMAIL)
-  .trim()
-  .toLowerCase()
+  .overwrite(plainAddresses)
   .max(EMAIL_LENGTH, BAD_EMAIL)
   .pipe(z.email(BAD_EMAIL));
 
@@ -61,7 +65,7 @@ const addressesIn = (text) => text.split(/[\s,;<>"()]+/).filter((word) => /@|\w\
 const addressListField = z
   .string(BAD_EMAIL)
   .max(INVITATIONS_PER_CALL * EMAIL_LENGTH, `At most ${INVITATIONS_PER_CALL} addresses`)
-  .transform((text) => unique(addressesIn(text.toLowerCase())))
+  .transform((text) => unique(addressesIn(plainAddresses(text))))
   .pipe(
     z
       .array(z.string())
