@@ -4,8 +4,8 @@ import { createStore } from 'zustand/vanilla';
 import { createStandIns } from '../../dev/standIns';
 import { createPhone } from '../../dev/standIns/phone';
 import { RuntimeContext } from '../src/context/RuntimeContext';
-import { useHapticPulse } from '../src/hooks/useHapticPulse';
-import { useWarmth } from '../src/hooks/useWarmth';
+import { useHapticPulse } from '../src/hooks/recovery/useHapticPulse';
+import { useWarmth } from '../src/hooks/recovery/useWarmth';
 
 const SOUGHT = { uuid: '00112233-4455-6677-8899-aabbccddeeff', major: 1, minor: 2 };
 

@@ -1,7 +1,6 @@
 import { beaconNumbered, STOCK_UUID, stockAssets } from '../support/assets.js';
-import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { button, card, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
-import { card } from '../support/team.js';
 
 const storedAssets = async ({ org }) =>
   (await org.assets.orderBy('name').get()).docs.map((each) => each.data());

@@ -1,9 +1,8 @@
 import { MINUTE_MS } from '@picket/core';
 import { beaconNumbered, minutesAgo, seenAfterLeaving, seenIn, stockAssets } from '../support/assets.js';
-import { button, expect, openAs, openTab, shown, test } from '../support/browser.js';
+import { button, card, expect, openAs, openTab, shown, signOut, test } from '../support/browser.js';
 import { mailsTo, pushesTo, runSchedule } from '../support/inbox.js';
 import { phoneIn } from '../support/phone.js';
-import { card, signOut } from '../support/team.js';
 import { createYards, east } from '../support/tracking.js';
 
 const rows = (page) => page.getByRole('button', { name: /On site|Off site|Unknown/ });

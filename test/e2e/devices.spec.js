@@ -1,9 +1,7 @@
-import { beaconOf } from '../support/beacons.js';
-import { button, expect, openAs, shown, signIn, test } from '../support/browser.js';
+import { button, expect, openAs, openSetting, shown, signIn, signOut, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { deviceCard } from '../support/scanning.js';
-import { openSetting, signOut } from '../support/team.js';
-import { createYards, east, inWords } from '../support/tracking.js';
+import { beaconOf, createYards, east, inWords } from '../support/tracking.js';
 
 /** A second admin, signed in, whose phone has reported a drill on site. */
 async function setUp(page, backend) {

@@ -1,11 +1,19 @@
 import { MINUTE_MS } from '@picket/core';
 import { everyPermission } from '../../dev/standIns/phone.js';
-import { beaconOf } from '../support/beacons.js';
-import { button, expect, openApp, openAs, openTab, shown, signIn, test } from '../support/browser.js';
+import {
+  button,
+  expect,
+  openApp,
+  openAs,
+  openSetting,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { openPhoneHealth } from '../support/scanning.js';
-import { openSetting } from '../support/team.js';
-import { createYards, east, inWords } from '../support/tracking.js';
+import { beaconOf, createYards, east, inWords } from '../support/tracking.js';
 
 test('Acceptance check 7: sightings queued in airplane mode upload in order of seenAt', async ({
   page,

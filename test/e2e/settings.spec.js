@@ -1,7 +1,19 @@
-import { button, expect, field, openAs, openTab, shown, signIn, test } from '../support/browser.js';
+import {
+  answerDialog,
+  button,
+  card,
+  expect,
+  field,
+  openAs,
+  openSetting,
+  openTab,
+  shown,
+  signIn,
+  signOut,
+  test,
+} from '../support/browser.js';
 import { countIn, dataOf, everyDocument } from '../support/database.js';
 import { passwordResetLinkFor } from '../support/http.js';
-import { answerDialog, card, openSetting, signOut } from '../support/team.js';
 
 test('a member changes their name, asks for deletion and takes it back', async ({ page, company }) => {
   const sam = await company.addMember();

@@ -1,9 +1,23 @@
-import { button, expect, field, openApp, openAs, openTab, shown, signIn, test } from '../support/browser.js';
+import {
+  answerDialog,
+  button,
+  card,
+  expect,
+  field,
+  openApp,
+  openAs,
+  openSetting,
+  openTab,
+  shown,
+  signIn,
+  signOut,
+  test,
+} from '../support/browser.js';
 import { dataOf } from '../support/database.js';
 import { mailsTo } from '../support/inbox.js';
 import { createJoinCode, newcomer } from '../support/joining.js';
 import { phoneIn } from '../support/phone.js';
-import { answerDialog, card, joinAs, openSetting, signOut } from '../support/team.js';
+import { joinAs } from '../support/team.js';
 
 const NO_MEMBERSHIP = 'Ask your administrator for a join code';
 

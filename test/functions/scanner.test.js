@@ -2,9 +2,8 @@ import '../../dev/localEnvironment.js';
 import { SCAN_WINDOW_MS } from '@picket/core';
 import { unpackSightings } from '../../backend/src/db/scans.js';
 import { liveBackend } from '../support/backends.js';
-import { beaconOf } from '../support/beacons.js';
 import { startHeadlessPhone } from '../support/headlessPhone.js';
-import { createYards, east, inWords } from '../support/tracking.js';
+import { beaconOf, createYards, east, inWords } from '../support/tracking.js';
 
 const backend = liveBackend();
 

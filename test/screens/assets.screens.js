@@ -9,10 +9,9 @@ import {
   STOCK_UUID,
   stockAssets,
 } from '../support/assets.js';
-import { button, expect, field, openAs, shown, test } from '../support/browser.js';
+import { button, card, expect, field, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { capture, forgetCachedList } from '../support/screens.js';
-import { card } from '../support/team.js';
 import { enrolPhone } from '../support/tracking.js';
 
 const LONG_NAME = 'Concrete saw with the long diamond blade, water kit and folding transport cart';

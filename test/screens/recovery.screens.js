@@ -3,8 +3,8 @@ import { beaconNumbered, seenIn, stockAssets } from '../support/assets.js';
 import { button, openAs, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { addYard, beaconOnAir, toolName } from '../support/registers.js';
-import { captureWhen, chooseFromMore, countTab } from '../support/registerSteps.js';
-import { capture } from '../support/screens.js';
+import { chooseFromMore, countTab } from '../support/registerSteps.js';
+import { capture, captureWhen } from '../support/screens.js';
 
 const NUMBERS = Array.from({ length: 14 }, (_, index) => index + 1);
 

@@ -2,8 +2,8 @@ import { beaconNumbered, STOCK_UUID, stockAssets } from '../support/assets.js';
 import { button, expect, openAs, shown, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { beaconOnAir, registerText } from '../support/registers.js';
-import { captureWhen, chooseFromMore, countTab, pickFile } from '../support/registerSteps.js';
-import { capture } from '../support/screens.js';
+import { chooseFromMore, countTab, pickFile } from '../support/registerSteps.js';
+import { capture, captureWhen } from '../support/screens.js';
 
 const BAD_ROWS = `Core drill;1.23457E+14;Plant\n;SN-20001;Plant\nPipe laser;SN-20002;Survey;;${STOCK_UUID};1;70000`;
 

@@ -1,13 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@picket/core';
 import { everyPermission } from '../../dev/standIns/phone.js';
-import { beaconOf } from '../support/beacons.js';
-import { button, expect, openApp, openAs, shown, signIn, test } from '../support/browser.js';
+import { button, expect, openApp, openAs, openSetting, shown, signIn, test } from '../support/browser.js';
 import { phoneIn } from '../support/phone.js';
 import { deviceCard, openPhoneHealth } from '../support/scanning.js';
-import { openSetting } from '../support/team.js';
 import { capture } from '../support/screens.js';
-import { createYards, east } from '../support/tracking.js';
+import { beaconOf, createYards, east } from '../support/tracking.js';
 
 const ONBOARDING_BUTTONS = {
   bluetooth: 'Allow Bluetooth',

@@ -1,9 +1,22 @@
-import { button, expect, field, openApp, openAs, openTab, shown, signIn, test } from '../support/browser.js';
+import {
+  answerDialog,
+  button,
+  card,
+  expect,
+  field,
+  openApp,
+  openAs,
+  openSetting,
+  openTab,
+  shown,
+  signIn,
+  test,
+} from '../support/browser.js';
 import { createCompany } from '../support/company.js';
 import { createJoinCode, newcomer } from '../support/joining.js';
 import { phoneIn } from '../support/phone.js';
 import { capture, forgetCachedList } from '../support/screens.js';
-import { answerDialog, card, joinAs, openSetting } from '../support/team.js';
+import { joinAs } from '../support/team.js';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Okonkwo';
 const TAGS = ['Power tools', 'Survey', 'Lifting', 'IT', 'Concrete and formwork crew, night shift'];

@@ -45,16 +45,31 @@ export async function openApp(page, phone = {}) {
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 
+/** A card or a row, by any part of what it says. */
+export const card = (page, name) => page.getByRole('button', { name });
+
 /** Text on the screen in front. Screens behind it stay mounted, so plain text queries would find theirs too. */
 export const shown = (page, text) =>
   page.getByText(text, { exact: true }).and(page.locator(':visible:not([aria-hidden="true"] *)'));
 
 export const openTab = (page, name) => page.getByRole('tab', { name }).click();
 
+export const answerDialog = (page, label) => button(page.getByRole('dialog'), label).click();
+
+export async function openSetting(page, name) {
+  await openTab(page, 'Settings');
+  await button(page, name).click();
+}
+
 export async function signIn(page, { email, password }) {
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Sign in').click();
+}
+
+export async function signOut(page) {
+  await openSetting(page, 'Sign out');
+  await answerDialog(page, 'Sign out');
 }
 
 /** Opens the app, signs a member in and waits for the tabs. */

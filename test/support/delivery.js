@@ -2,6 +2,7 @@ import '../../dev/localEnvironment.js';
 import { schedules } from '../../backend/src/schedules/index.js';
 import { isolatedBackend } from './backends.js';
 import { createCompany } from './company.js';
+import { dataOf } from './database.js';
 import { startSenders } from './senders.js';
 
 /** 11 January, 21:30 in Chicago. */
@@ -34,7 +35,7 @@ export async function startDeliveryRig({ without } = {}) {
     staff: await withPhone(await company.addMember({ tagIds: ['tools'] }), 'android'),
     mailsTo: ({ email }) => mailServer.mails.filter(({ to }) => to === email),
     pushesTo: ({ token }) => gateway.pushes.filter((push) => push.token === token),
-    alert: async (id) => (await company.org.alerts.doc(id).get()).data(),
+    alert: (id) => dataOf(company.org.alerts.doc(id)),
     outbox: async () => (await company.org.outbox.get()).docs,
     /** Lets some time pass, and runs the schedule. */
     deliver(afterMs = 0) {

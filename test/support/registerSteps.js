@@ -1,6 +1,5 @@
-import { button, expect, shown } from './browser.js';
+import { button, expect } from './browser.js';
 import { phoneIn } from './phone.js';
-import { capture } from './screens.js';
 
 export const countTab = (page, name) => page.getByRole('radio', { name, exact: true });
 
@@ -23,9 +22,4 @@ export async function sharedBy(page, act) {
   await expect.poll(() => phone.read('shared')).toHaveLength(1);
   const [{ name, text }] = await phone.read('shared');
   return { name, text, lines: text.trim().split('\r\n') };
-}
-
-export async function captureWhen(page, text, name) {
-  await expect(shown(page, text)).toBeVisible();
-  await capture(page, name);
 }

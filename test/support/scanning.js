@@ -1,5 +1,4 @@
-import { openTab } from './browser.js';
-import { card } from './team.js';
+import { card, openTab } from './browser.js';
 
 export async function openPhoneHealth(page) {
   await openTab(page, 'Settings');

@@ -1,5 +1,5 @@
 import AxeBuilder from '@axe-core/playwright';
-import { expect } from './browser.js';
+import { expect, shown } from './browser.js';
 
 const PHONES = [
   { width: 320, height: 640 },
@@ -43,6 +43,11 @@ export async function capture(page, name, sizes = PHONES) {
   }
   await page.setViewportSize(viewport);
   await settle(page);
+}
+
+export async function captureWhen(page, text, name) {
+  await expect(shown(page, text)).toBeVisible();
+  await capture(page, name);
 }
 
 /** From the next load on, the phone starts without its copy of one list, such as 'sites'. */

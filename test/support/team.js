@@ -1,12 +1,4 @@
-import { button, field, openTab } from './browser.js';
-
-/** A card or a row, by any part of what it says. */
-export const card = (page, name) => page.getByRole('button', { name });
-
-export async function openSetting(page, name) {
-  await openTab(page, 'Settings');
-  await button(page, name).click();
-}
+import { button, field } from './browser.js';
 
 /** Fills in and sends the form behind "Join with code". */
 export async function joinAs(page, { name, email, password }, code) {
@@ -16,11 +8,4 @@ export async function joinAs(page, { name, email, password }, code) {
   await field(page, 'Email').fill(email);
   await field(page, 'Password').fill(password);
   await button(page, 'Join').click();
-}
-
-export const answerDialog = (page, label) => button(page.getByRole('dialog'), label).click();
-
-export async function signOut(page) {
-  await openSetting(page, 'Sign out');
-  await answerDialog(page, 'Sign out');
 }

@@ -1,11 +1,11 @@
 import '../../dev/localEnvironment.js';
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS, offsetBy } from '@picket/core';
+import { beaconFromKey, beaconKeyOf, MINUTE_MS, offsetBy } from '@picket/core';
 import { movementsOf } from '../../backend/src/db/refs.js';
 import { schedules } from '../../backend/src/schedules/index.js';
 import { isolatedBackend } from './backends.js';
 import { createCompany } from './company.js';
-import { recordsOf } from './database.js';
+import { dataOf, recordsOf } from './database.js';
 
 export const BEACON_UUID = '7a1c6e52-90b4-4d3f-8c21-5e0f6b9ad413';
 /** Monday 11 January, 10:00 in Chicago. */
@@ -64,7 +64,7 @@ export async function createYards(backend = Object.assign(isolatedBackend(), { n
         backend.now &&= Math.max(backend.now, seenAt);
         return phone.report([sighting(eastM, seenAt, extra)]);
       },
-      read: async () => (await ref.get()).data(),
+      read: () => dataOf(ref),
       movements: () => recordsOf(movementsOf(ref), 'at', 'type'),
       history: async () => (await admin.call('listSightings', { assetId: id })).sightings,
     };
@@ -87,3 +87,6 @@ export async function createYards(backend = Object.assign(isolatedBackend(), { n
 
 /** Alerts or movements as "left A". */
 export const inWords = (records) => records.map(({ type, siteName }) => `${type} ${siteName}`);
+
+/** An asset of `createYards` as a beacon for the simulated phone. */
+export const beaconOf = (asset) => beaconFromKey(beaconKeyOf(asset.sighting(0, 0)));

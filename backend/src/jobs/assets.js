@@ -47,5 +47,3 @@ export const deleteMovements = {
       sweep(movementsOf(org.assets.doc(id)), (batch, ref) => batch.delete(ref)),
     ),
 };
-
-export const assetJobs = [retagAlerts, deleteMovements];

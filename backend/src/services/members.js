@@ -2,8 +2,8 @@ import { anotherAdminStays, hasRole, NEEDS_AN_ADMIN } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { accountRef } from '../db/refs.js';
 import { blocked, notFound } from '../errors.js';
+import { signOutFormerMember } from '../jobs/members.js';
 import { requireStillAdmin } from './accounts.js';
-import { revokeDevicesOf } from './devices.js';
 import { stageJob } from './jobs.js';
 import { revokeCodesKnownTo } from './joinCodes.js';
 import { requireTags } from './tags.js';
@@ -60,15 +60,6 @@ export async function updateMember(ctx, { userId, role, tagIds }) {
   });
 }
 
-export const signOutFormerMemberJob = {
-  name: 'signOutFormerMember',
-  async run(ctx, { userId }) {
-    // A resumed job may find them back on the team.
-    if ((await ctx.org.members.doc(userId).get()).exists) return;
-    await revokeDevicesOf(ctx, userId);
-  },
-};
-
 /**
  * Stages the end of a membership, after the transaction's other reads, and revokes the codes that would
  * undo it. Await the returned function after the commit: it signs their phones out.
@@ -81,7 +72,7 @@ export async function stageDeparture(ctx, transaction, member) {
   transaction.delete(accountRef(db, userId));
   // Says where their name remains, should they ask for deletion later.
   transaction.set(org.formerMembers.doc(userId), { userId, orgId: org.id, revokedSignIns });
-  return stageJob(ctx, transaction, signOutFormerMemberJob, { userId });
+  return stageJob(ctx, transaction, signOutFormerMember, { userId });
 }
 
 export async function removeMember(ctx, { userId }) {

@@ -1,39 +1,8 @@
-import { chunk, foldText } from '@picket/core';
-import { accountRef } from '../db/refs.js';
+import { foldText } from '@picket/core';
 import { invalid } from '../errors.js';
-import { deleteSignIns, requireFreshPassword } from './accounts.js';
+import { eraseOrganization } from '../jobs/organizations.js';
+import { requireFreshPassword } from './accounts.js';
 import { stageJob } from './jobs.js';
-
-const MEMBERS_PER_COMMIT = 250;
-
-async function deleteMembers({ db, auth, org }) {
-  const members = await org.members.select().get();
-  for (const some of chunk(members.docs, MEMBERS_PER_COMMIT)) {
-    // Sign-ins go first, because the members are what leads a repeat to them.
-    await deleteSignIns(
-      auth,
-      some.map(({ id }) => id),
-    );
-    const batch = db.batch();
-    for (const { id, ref } of some) batch.delete(ref).delete(accountRef(db, id));
-    await batch.commit();
-  }
-}
-
-export const eraseOrganizationJob = {
-  name: 'eraseOrganization',
-  async run(ctx) {
-    const { db, org } = ctx;
-    // The ways in go first, so that nothing is written behind the rest.
-    for (const collection of [org.joinCodes, org.deviceSecrets]) await db.recursiveDelete(collection);
-    await deleteMembers(ctx);
-    // Each job deletes its own record when it ends, this one included.
-    const collections = (await org.doc.listCollections()).filter(({ id }) => id !== org.jobs.id);
-    for (const collection of collections) await db.recursiveDelete(collection);
-    await org.doc.delete();
-    ctx.log.info('An organization was deleted', { orgId: org.id });
-  },
-};
 
 export async function deleteOrganization(ctx, { name }) {
   const organization = await ctx.org.doc.get();
@@ -42,7 +11,7 @@ export async function deleteOrganization(ctx, { name }) {
   }
   requireFreshPassword(ctx);
   const batch = ctx.db.batch();
-  const erase = stageJob(ctx, batch, eraseOrganizationJob, {});
+  const erase = stageJob(ctx, batch, eraseOrganization, {});
   await batch.commit();
   await erase();
 }

@@ -1,8 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useSession } from '../context/SessionContext';
-import GuestFlow from '../screens/auth/GuestFlow';
 import { useColors } from '../theme';
+import GuestFlow from './GuestFlow';
 import MemberShell from './MemberShell';
 
 function navigationTheme({ isDark, canvas, surface, fill, ink, hairline, alarm }) {

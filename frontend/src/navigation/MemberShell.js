@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { OrgDataProvider } from '../context/OrgDataContext';
 import { MembershipContext } from '../context/SessionContext';
+import { useOnboarding } from '../hooks/onboarding/useOnboarding';
 import OnboardingScreen from '../screens/onboarding/OnboardingScreen';
-import { useOnboarding } from '../screens/onboarding/useOnboarding';
 import MainTabs from './MainTabs';
 
 export default function MemberShell({ member, organization }) {

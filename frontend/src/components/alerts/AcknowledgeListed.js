@@ -1,6 +1,6 @@
 import { countOf, storyOf } from '@picket/core';
 import { useConfirm } from '../../context/FeedbackContext';
-import { useAcknowledge } from '../../hooks/useAcknowledge';
+import { useAcknowledge } from '../../hooks/alerts/useAcknowledge';
 import { ActionButton } from '../ui';
 
 /** Clears a day's worth at once. An alert that arrives while it asks is not among them. */

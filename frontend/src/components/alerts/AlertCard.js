@@ -2,7 +2,7 @@ import { countOf, nameSome, storyOf } from '@picket/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { ALERT_LOOKS, REMINDER_LABELS } from '../../constants/alerts';
-import { useAcknowledge } from '../../hooks/useAcknowledge';
+import { useAcknowledge } from '../../hooks/alerts/useAcknowledge';
 import { space, themedStyles, TOUCH_TARGET } from '../../theme';
 import { clockTime } from '../../utils/times';
 import { Icon, IconDisc, Panel, Touchable, Words } from '../ui';

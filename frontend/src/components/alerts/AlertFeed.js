@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { ASK_FOR_A_TAG } from '../../constants/roles';
 import { useMember } from '../../context/SessionContext';
-import { useAlertFeed } from '../../hooks/useAlertFeed';
+import { useAlertFeed } from '../../hooks/alerts/useAlertFeed';
 import { ActionButton, BlankSlate, LoadFailure, LoadingCards, NoMatches, Words } from '../ui';
 import AcknowledgeListed from './AcknowledgeListed';
 import AlertList from './AlertList';

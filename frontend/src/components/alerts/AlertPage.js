@@ -1,6 +1,6 @@
 import { countOf } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
-import { useAcknowledge } from '../../hooks/useAcknowledge';
+import { useAcknowledge } from '../../hooks/alerts/useAcknowledge';
 import { ActionButton, Gone, LoadFailure, LoadingCards, Page } from '../ui';
 
 function Absence({ live: { phase, error, retry }, onBack }) {

@@ -1,7 +1,7 @@
 import { formatNumber } from '@picket/core';
 import { fetchAlerts } from '../../api/alerts';
 import { useAnnounce } from '../../context/FeedbackContext';
-import { useExportAlerts } from '../../hooks/useExports';
+import { useExportAlerts } from '../../hooks/registers/useExports';
 import { useViewer } from '../../hooks/useViewer';
 import { RoundButton } from '../ui';
 

@@ -1,4 +1,4 @@
-import { useStatusLook } from '../../hooks/useStatusLook';
+import { useStatusLook } from '../../hooks/assets/useStatusLook';
 import { IconDisc } from '../ui';
 
 export default function AssetDisc({ asset, size }) {

@@ -2,7 +2,7 @@ import { countOf } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useHasRole } from '../../context/SessionContext';
-import { useExportAssets } from '../../hooks/useExports';
+import { useExportAssets } from '../../hooks/registers/useExports';
 import { OptionSheet, RoundButton, Stack } from '../ui';
 
 export default function AssetListActions({ view, onSelect }) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useHasRole } from '../../context/SessionContext';
+import { useWhereabouts } from '../../hooks/assets/useWhereabouts';
 import { useNow } from '../../hooks/useNow';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { elapsedSince } from '../../utils/times';
 import { Banner } from '../ui';
 

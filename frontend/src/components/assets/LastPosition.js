@@ -1,8 +1,8 @@
 import { formatLength } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
+import { useStatusLook } from '../../hooks/assets/useStatusLook';
+import { useWhereabouts } from '../../hooks/assets/useWhereabouts';
 import { useNow } from '../../hooks/useNow';
-import { useStatusLook } from '../../hooks/useStatusLook';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
 import { dayAndTime } from '../../utils/times';
 import MiniMap from '../map/MiniMap';
 import { FactStrip } from '../ui';

@@ -1,7 +1,7 @@
 import { describeMovement } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { useMovements } from '../../hooks/useAssetHistory';
+import { useMovements } from '../../hooks/assets/useAssetHistory';
 import { useNow } from '../../hooks/useNow';
 import { space, themedStyles } from '../../theme';
 import { dayAndTime } from '../../utils/times';

@@ -2,7 +2,7 @@ import { countOf, indexByBeacon } from '@picket/core';
 import { useMemo } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useAssets } from '../../context/OrgDataContext';
-import { SCAN_SECONDS, useTimedScan } from '../../hooks/useTimedScan';
+import { SCAN_SECONDS, useTimedScan } from '../../hooks/scanning/useTimedScan';
 import { space } from '../../theme';
 import ProblemBanner from '../scanning/ProblemBanner';
 import { ActionButton, BlankSlate, ProgressBar, Row, Sheet, Stack, Words } from '../ui';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAssets } from '../../context/OrgDataContext';
-import { useDeleteAssets, useMarkMissing } from '../../hooks/useAssetActions';
+import { useDeleteAssets, useMarkMissing } from '../../hooks/assets/useAssetActions';
 import { corner, space, TOUCH_TARGET, useColors } from '../../theme';
 import { Icon, Stack, Touchable, Words } from '../ui';
 import RetagSheet from './RetagSheet';

@@ -1,7 +1,7 @@
 import { formatLength } from '@picket/core';
 import { format } from 'date-fns/format';
 import { StyleSheet } from 'react-native';
-import { useSightings } from '../../hooks/useAssetHistory';
+import { useSightings } from '../../hooks/assets/useAssetHistory';
 import { useNow } from '../../hooks/useNow';
 import { space } from '../../theme';
 import { dayName } from '../../utils/times';

@@ -1,4 +1,4 @@
-import { useStatusLook } from '../../hooks/useStatusLook';
+import { useStatusLook } from '../../hooks/assets/useStatusLook';
 import { Pill } from '../ui';
 
 export default function StatusPill({ asset, style }) {

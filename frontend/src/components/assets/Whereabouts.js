@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
+import { useWhereabouts } from '../../hooks/assets/useWhereabouts';
 import { Words } from '../ui';
 
 const SILENCES = {

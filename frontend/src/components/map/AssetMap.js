@@ -1,6 +1,8 @@
 import { countOf, formatNumber } from '@picket/core';
 import { StyleSheet } from 'react-native';
-import { useAssetFilters } from '../../hooks/useAssetFilters';
+import { useAssetFilters } from '../../hooks/assets/useAssetFilters';
+import { useAssetMap } from '../../hooks/map/useAssetMap';
+import { useAssetRows } from '../../hooks/map/useAssetRows';
 import { space } from '../../theme';
 import { CardList, Words } from '../ui';
 import EmptyMapNotice from './EmptyMapNotice';
@@ -9,8 +11,6 @@ import MapCanvas from './MapCanvas';
 import MapFailure from './MapFailure';
 import MapHeader from './MapHeader';
 import MapSheet from './MapSheet';
-import { useAssetMap } from './useAssetMap';
-import { useAssetRows } from './useAssetRows';
 
 function summarize(pinCount, assetCount) {
   if (assetCount === 0) return null;

@@ -2,9 +2,9 @@ import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { countOf, sortByName } from '@picket/core';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAssetRows } from '../../hooks/map/useAssetRows';
 import { space } from '../../theme';
 import { listSpacing, RoundButton, Stack, Words } from '../ui';
-import { useAssetRows } from './useAssetRows';
 
 const SCREENS_MOUNTED = 7;
 

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSiteCounts } from '../../hooks/sites/useSiteCounts';
+import { describeBoundary } from '../../utils/siteWords';
 import LastReport from '../sites/LastReport';
 import OutlineTile from '../sites/OutlineTile';
 import SiteCounts from '../sites/SiteCounts';
-import { describeBoundary } from '../sites/siteWords';
-import { useSiteCounts } from '../sites/useSiteCounts';
 import { Words } from '../ui';
 import MapCard from './MapCard';
 

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
+import { useMapView } from '../../hooks/map/useMapView';
 import { space } from '../../theme';
 import MapCanvas from './MapCanvas';
-import { useMapView } from './useMapView';
 
 const PADDING = { top: space.xl, right: space.xl, bottom: space.xl, left: space.xl };
 

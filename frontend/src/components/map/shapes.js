@@ -1,5 +1,5 @@
 import { metresPerPoint } from '@picket/core';
-import { palettes, useColors } from '../../theme';
+import { palettes } from '../../theme';
 
 const OWN_DOT_POINTS = 7;
 const LOOKS = {
@@ -15,12 +15,6 @@ export const withOpacity = (color, opacity) =>
   Math.round(opacity * 255)
     .toString(16)
     .padStart(2, '0');
-
-/** Aerial pictures are dark, so lines on them take the dark theme's brighter inks. */
-export function useMapTones(satellite) {
-  const colors = useColors();
-  return (satellite ? palettes.dark : colors).tones;
-}
 
 /** A boundary as the map draws it. */
 export function areaShape(key, { shape, vertices, center, radiusM }, ink, look = 'normal') {

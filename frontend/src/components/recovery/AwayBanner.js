@@ -1,4 +1,4 @@
-import { useIsAwayFrom } from '../../hooks/useIsAwayFrom';
+import { useIsAwayFrom } from '../../hooks/recovery/useIsAwayFrom';
 import { Banner } from '../ui';
 
 /** A roll call taken somewhere else would find nothing and call everything missing. */

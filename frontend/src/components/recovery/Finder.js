@@ -1,9 +1,9 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useHapticPulse } from '../../hooks/useHapticPulse';
+import { useWhereabouts } from '../../hooks/assets/useWhereabouts';
+import { useHapticPulse } from '../../hooks/recovery/useHapticPulse';
+import { useWarmth } from '../../hooks/recovery/useWarmth';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
-import { useWarmth } from '../../hooks/useWarmth';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
 import ProblemBanner from '../scanning/ProblemBanner';
 import { Page, Row, Section, SwitchRow } from '../ui';
 import WarmthMeter from './WarmthMeter';

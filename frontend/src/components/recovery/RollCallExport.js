@@ -1,5 +1,5 @@
 import { useTags } from '../../context/OrgDataContext';
-import { useExport } from '../../hooks/useExports';
+import { useExport } from '../../hooks/registers/useExports';
 import { rollCallColumns } from '../../utils/exportColumns';
 import { ActionButton } from '../ui';
 

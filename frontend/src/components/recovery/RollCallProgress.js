@@ -1,6 +1,6 @@
 import { describeTally } from '@picket/core';
+import { useRollCallListening } from '../../hooks/recovery/useRollCallListening';
 import { useNow } from '../../hooks/useNow';
-import { useRollCallListening } from '../../hooks/useRollCallListening';
 import { dayAndTime } from '../../utils/times';
 import ProblemBanner from '../scanning/ProblemBanner';
 import { Panel, Pill, ProgressBar, Stack, Words } from '../ui';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ROLL_CALL_LOOKS } from '../../constants/rollCall';
-import { useWhereabouts } from '../../hooks/useWhereabouts';
+import { useWhereabouts } from '../../hooks/assets/useWhereabouts';
 import { space } from '../../theme';
 import { clockTime } from '../../utils/times';
 import { Icon, Panel, Pill, Words } from '../ui';

@@ -1,6 +1,6 @@
 import { formatNumber, LIMITS, REGISTER_FIELDS, registerColumns } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
-import { useExport } from '../../hooks/useExports';
+import { useExport } from '../../hooks/registers/useExports';
 import { ActionButton, Banner, Page, Row, Section, Stack, Words } from '../ui';
 import ExampleSheet from './ExampleSheet';
 

@@ -1,7 +1,7 @@
 import { countOf, formatNumber } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { useExport } from '../../hooks/useExports';
+import { useExport } from '../../hooks/registers/useExports';
 import { space } from '../../theme';
 import { SKIPPED_COLUMNS } from '../../utils/exportColumns';
 import { ActionButton, Banner, CardList, FactStrip, IconDisc, Page, Stack, Words } from '../ui';

@@ -1,7 +1,7 @@
 import { useScanner } from '../../context/RuntimeContext';
-import { useScannerState } from '../../hooks/useScanning';
-import { nextMorning } from '../../scanning/pause';
+import { useScannerState } from '../../hooks/scanning/useScanning';
 import { useNow } from '../../hooks/useNow';
+import { nextMorning } from '../../scanning/pause';
 import { clockTime } from '../../utils/times';
 import { Row } from '../ui';
 

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
+import { usePhoneHealth } from '../../hooks/scanning/usePhoneHealth';
 import { Pill, Row } from '../ui';
-import { usePhoneHealth } from './usePhoneHealth';
 
 /** The row of Settings that sums up this phone's scanning and leads to the details. */
 export default function PhoneHealthRow() {

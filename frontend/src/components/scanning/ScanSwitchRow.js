@@ -1,5 +1,5 @@
 import { useScanner } from '../../context/RuntimeContext';
-import { useScannerState } from '../../hooks/useScanning';
+import { useScannerState } from '../../hooks/scanning/useScanning';
 import { SwitchRow } from '../ui';
 
 export default function ScanSwitchRow() {

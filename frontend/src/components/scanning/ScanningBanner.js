@@ -1,4 +1,4 @@
-import { useFaults, useHindrances } from '../../hooks/useScanning';
+import { useFaults, useHindrances } from '../../hooks/scanning/useScanning';
 import ProblemBanner from './ProblemBanner';
 
 const NO_PUSHES = {

@@ -3,12 +3,15 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAssets, useSites } from '../../context/OrgDataContext';
+import { useMapView } from '../../hooks/map/useMapView';
+import { useOwnPosition } from '../../hooks/map/useOwnPosition';
+import { usePins } from '../../hooks/map/usePins';
+import { useBoundaryFacts } from '../../hooks/sites/useBoundaryFacts';
+import { useDrawingCamera } from '../../hooks/sites/useDrawingCamera';
+import { useDrawingLayers } from '../../hooks/sites/useDrawingLayers';
 import { space, TOUCH_TARGET } from '../../theme';
 import MapButtons from '../map/MapButtons';
 import MapCanvas from '../map/MapCanvas';
-import { useMapView } from '../map/useMapView';
-import { useOwnPosition } from '../map/useOwnPosition';
-import { usePins } from '../map/usePins';
 import { RoundButton, Stack } from '../ui';
 import CoordinatesSheet from './CoordinatesSheet';
 import DrawingHint from './DrawingHint';
@@ -16,9 +19,6 @@ import DrawingPanel from './DrawingPanel';
 import HandleTargets from './HandleTargets';
 import PointList from './PointList';
 import RadiusSheet from './RadiusSheet';
-import { useBoundaryFacts } from './useBoundaryFacts';
-import { useDrawingCamera } from './useDrawingCamera';
-import { useDrawingLayers } from './useDrawingLayers';
 
 /** The full-screen map on which a `drawing` (from `useBoundaryDrawing`) is made. */
 export default function BoundaryEditor({ drawing, siteId, onClose }) {

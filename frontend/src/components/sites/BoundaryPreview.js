@@ -2,12 +2,12 @@ import { extentOf, isUndrawn } from '@picket/core';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { corner, themedStyles, useColors } from '../../theme';
+import { describeBoundary } from '../../utils/siteWords';
 import StillMap from '../map/StillMap';
 import { IconDisc, Panel, Row } from '../ui';
 import { boundaryShapes } from './boundaryShapes';
 import BoundarySketch from './BoundarySketch';
 import OutlineThumbnail from './OutlineThumbnail';
-import { describeBoundary } from './siteWords';
 
 function wordsFor(boundary, problem) {
   if (isUndrawn(boundary))

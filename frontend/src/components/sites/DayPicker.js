@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
+import { WEEK } from '../../utils/siteWords';
 import { ChoiceGrid } from '../ui';
-import { WEEK } from './siteWords';
 
 const DAYS = WEEK.map(({ day, name, short }) => ({ value: day, label: short, name }));
 // On a narrower phone seven thumbs do not fit side by side, so the weekend takes a line of its own.

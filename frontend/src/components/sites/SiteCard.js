@@ -3,12 +3,12 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 import { space, themedStyles, TOUCH_TARGET } from '../../theme';
+import { describeAlertHours, describeBoundary } from '../../utils/siteWords';
 import FactLine from '../map/FactLine';
 import { ActionButton, Icon, Panel, Stack, Touchable, Words } from '../ui';
 import LastReport from './LastReport';
 import OutlineTile from './OutlineTile';
 import SiteCounts from './SiteCounts';
-import { describeAlertHours, describeBoundary } from './siteWords';
 
 const SHORTCUTS = [
   { screen: 'Assets', label: 'Assets', icon: 'cube-outline' },

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSiteForm } from '../../hooks/sites/useSiteForm';
 import { ActionButton, Banner, FormField, Page, SaveBar, Section } from '../ui';
 import AlertHoursField from './AlertHoursField';
 import AlertSettings from './AlertSettings';
 import BoundaryEditor from './BoundaryEditor';
 import BoundaryPreview from './BoundaryPreview';
-import { useSiteForm } from './useSiteForm';
 
 export default function SiteForm({ site }) {
   const navigation = useNavigation();

@@ -1,6 +1,6 @@
 import { useState } from 'react';
+import { timeOfDay, twoDigits } from '../../utils/siteWords';
 import { ActionButton, ChoiceGrid, Row, Section, Sheet } from '../ui';
-import { timeOfDay, twoDigits } from './siteWords';
 
 const HOURS = Array.from({ length: 24 }, (_, value) => ({ value, label: twoDigits(value) }));
 const MINUTES = [0, 15, 30, 45].map((value) => ({ value, label: `:${twoDigits(value)}` }));

@@ -2,7 +2,7 @@ import { foldText, ROLE_NAMES, ROLES } from '@picket/core';
 import { useState } from 'react';
 import { useTags } from '../../context/OrgDataContext';
 import { useMember } from '../../context/SessionContext';
-import { usePendingDeletions } from '../../hooks/useTeam';
+import { usePendingDeletions } from '../../hooks/team/useTeam';
 import { Banner, CardList, NoMatches, SearchField } from '../ui';
 import MemberCard from './MemberCard';
 

@@ -7,7 +7,7 @@ import DeliveryReport from '../../components/alerts/DeliveryReport';
 import OfflineBar from '../../components/assets/OfflineBar';
 import { useSites } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
-import { useAlert } from '../../hooks/useAlerts';
+import { useAlert } from '../../hooks/alerts/useAlerts';
 
 export default function AlertDetailScreen({ route }) {
   const live = useAlert(route.params.alertId);

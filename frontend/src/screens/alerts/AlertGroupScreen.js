@@ -8,7 +8,7 @@ import AlertPlace from '../../components/alerts/AlertPlace';
 import OfflineBar from '../../components/assets/OfflineBar';
 import { Stack } from '../../components/ui';
 import { useSites } from '../../context/OrgDataContext';
-import { useAlertGroup } from '../../hooks/useAlerts';
+import { useAlertGroup } from '../../hooks/alerts/useAlerts';
 import { space } from '../../theme';
 
 /** A notice opens its whole group. A card in the list opens only the movement that holds the alert `foldOf`. */

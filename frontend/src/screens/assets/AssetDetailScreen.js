@@ -11,8 +11,8 @@ import SightingList from '../../components/assets/SightingList';
 import { ActionButton, Page, Row, Section, Stack } from '../../components/ui';
 import { useAssets } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
-import { useDeleteAssets, useMarkMissing } from '../../hooks/useAssetActions';
-import { useExportMovements } from '../../hooks/useExports';
+import { useDeleteAssets, useMarkMissing } from '../../hooks/assets/useAssetActions';
+import { useExportMovements } from '../../hooks/registers/useExports';
 
 function AssetDetail({ asset, deleting, navigation: { navigate, goBack } }) {
   const canManage = useHasRole('manager');

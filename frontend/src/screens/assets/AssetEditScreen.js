@@ -4,7 +4,7 @@ import AssetGate from '../../components/assets/AssetGate';
 import BeaconFields from '../../components/assets/BeaconFields';
 import TagPicker from '../../components/tags/TagPicker';
 import { FormField, Page, SaveBar, Section, Stack } from '../../components/ui';
-import { useAssetForm } from '../../hooks/useAssetForm';
+import { useAssetForm } from '../../hooks/assets/useAssetForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 function renderTags({ field, fieldState }) {

@@ -14,7 +14,7 @@ import ScanningBanner from '../../components/scanning/ScanningBanner';
 import { LoadFailure, LoadingCards, Page, TitleBar, Words } from '../../components/ui';
 import { useAssets } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
-import { useAssetFilters } from '../../hooks/useAssetFilters';
+import { useAssetFilters } from '../../hooks/assets/useAssetFilters';
 import { useSelection } from '../../hooks/useSelection';
 import { space } from '../../theme';
 

@@ -7,7 +7,7 @@ import {
   thenSubmit,
 } from '../../components/auth/fieldKinds';
 import { FormField, Page, SaveBar, Stack, Words } from '../../components/ui';
-import { useJoinForm } from '../../hooks/useJoinForm';
+import { useJoinForm } from '../../hooks/auth/useJoinForm';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
 
 export default function JoinScreen({ navigation, route }) {

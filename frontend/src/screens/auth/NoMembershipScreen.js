@@ -6,7 +6,7 @@ import { JOIN_CODE_FIELD, NAME_FIELD, thenFocus, thenSubmit } from '../../compon
 import WelcomePage from '../../components/auth/WelcomePage';
 import { ActionButton, FormField, SaveBar, Stack } from '../../components/ui';
 import { useSession } from '../../context/SessionContext';
-import { JOIN_FAILED } from '../../hooks/useJoinForm';
+import { JOIN_FAILED } from '../../hooks/auth/useJoinForm';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 export default function NoMembershipScreen({ email }) {

@@ -1,5 +1,6 @@
 import { DEVICE_STANDINGS } from '@picket/core';
 import { StyleSheet } from 'react-native';
+import DeviceCard from '../../components/devices/DeviceCard';
 import {
   BlankSlate,
   CardList,
@@ -12,10 +13,9 @@ import {
   Page,
   SearchField,
 } from '../../components/ui';
+import { STANDING_LOOKS } from '../../constants/standings';
+import { useDevices } from '../../hooks/devices/useDevices';
 import { space } from '../../theme';
-import DeviceCard from './DeviceCard';
-import { STANDING_LOOKS } from './standings';
-import { useDevices } from './useDevices';
 
 const renderDevice = ({ item }) => <DeviceCard device={item} />;
 

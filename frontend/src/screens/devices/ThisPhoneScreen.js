@@ -2,10 +2,10 @@ import { countOf, formatNumber, LIMITS } from '@picket/core';
 import PauseRow from '../../components/scanning/PauseRow';
 import ProblemBanner from '../../components/scanning/ProblemBanner';
 import ScanSwitchRow from '../../components/scanning/ScanSwitchRow';
-import { usePhoneHealth } from '../../components/scanning/usePhoneHealth';
 import { IconDisc, Page, Row, Section, Stack, Words } from '../../components/ui';
+import { usePhoneHealth } from '../../hooks/scanning/usePhoneHealth';
+import { useScannerState } from '../../hooks/scanning/useScanning';
 import { useNow } from '../../hooks/useNow';
-import { useScannerState } from '../../hooks/useScanning';
 import { elapsedSince } from '../../utils/times';
 
 const PRIVACY_NOTE =

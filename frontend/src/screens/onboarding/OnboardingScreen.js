@@ -1,8 +1,8 @@
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import RangeRings from '../../components/onboarding/RangeRings';
 import { ActionButton, Icon, Page, Rise, Stack, Words } from '../../components/ui';
+import { ONBOARDING_PAGES } from '../../constants/onboarding';
 import { corner, space, themedStyles } from '../../theme';
-import { PAGES } from './pages';
-import RangeRings from './RangeRings';
 
 const PICTURE = { shareOfHeight: 0.29, largest: 280 };
 
@@ -23,7 +23,7 @@ function StepDots({ kinds, step }) {
 export default function OnboardingScreen({ kinds, step, busy, onAllow, onSkip }) {
   const styles = useStyles();
   const { height } = useWindowDimensions();
-  const { icon, around, title, reason, promise, allowLabel } = PAGES[kinds[step]];
+  const { icon, around, title, reason, promise, allowLabel } = ONBOARDING_PAGES[kinds[step]];
 
   return (
     <Page>

@@ -3,7 +3,7 @@ import RollCallWalk from '../../components/recovery/RollCallWalk';
 import SiteChooser from '../../components/recovery/SiteChooser';
 import { Page, WhenLoaded } from '../../components/ui';
 import { useAssets, useSites } from '../../context/OrgDataContext';
-import { useRollCall } from '../../hooks/useRollCall';
+import { useRollCall } from '../../hooks/recovery/useRollCall';
 
 function SiteRollCall({ site }) {
   const { earlier, rollCall, setRollCall } = useRollCall(site.id);

@@ -5,8 +5,8 @@ import ColumnsStep from '../../components/registers/ColumnsStep';
 import PreviewStep from '../../components/registers/PreviewStep';
 import ProgressStep from '../../components/registers/ProgressStep';
 import ResultStep from '../../components/registers/ResultStep';
-import { useImportRun } from '../../hooks/useImportRun';
-import { useRegisterFile } from '../../hooks/useRegisterFile';
+import { useImportRun } from '../../hooks/registers/useImportRun';
+import { useRegisterFile } from '../../hooks/registers/useRegisterFile';
 
 function PlannedImport({ file, draft, onChange }) {
   const plan = useMemo(() => planImport(draft.entries, draft), [draft]);

@@ -3,7 +3,7 @@ import LastLink from '../../components/registers/LastLink';
 import LinkStep from '../../components/registers/LinkStep';
 import { ActionButton, BlankSlate, Page, WhenLoaded } from '../../components/ui';
 import { useAssets } from '../../context/OrgDataContext';
-import { useBeaconLinking } from '../../hooks/useBeaconLinking';
+import { useBeaconLinking } from '../../hooks/registers/useBeaconLinking';
 
 export default function LinkBeaconsScreen({ navigation, route }) {
   const assets = useAssets();

@@ -1,7 +1,7 @@
 import { anotherAdminStays } from '@picket/core';
 import DeletionRequestPage from '../../components/settings/DeletionRequestPage';
 import { useHasRole, useMember } from '../../context/SessionContext';
-import { useMembers, usePendingDeletions } from '../../hooks/useTeam';
+import { useMembers, usePendingDeletions } from '../../hooks/team/useTeam';
 
 function AdminDeletionPage() {
   const { userId } = useMember();

@@ -5,8 +5,8 @@ import PersonPanel from '../../components/team/PersonPanel';
 import { ActionButton, Banner, Page, Row, Section, Words } from '../../components/ui';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useHasRole, useMember, useOrganization, useSession } from '../../context/SessionContext';
+import { useDeletionRequest } from '../../hooks/settings/useDeletionRequest';
 import { useConfirmedAction } from '../../hooks/useAction';
-import { useDeletionRequest } from '../../hooks/useDeletionRequest';
 
 const SIGN_OUT = {
   title: 'Sign out?',

@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import OfflineBar from '../../components/assets/OfflineBar';
 import SiteCard from '../../components/sites/SiteCard';
-import { useSiteCounts } from '../../components/sites/useSiteCounts';
 import {
   BlankSlate,
   CardList,
@@ -15,6 +14,7 @@ import {
   SearchField,
 } from '../../components/ui';
 import { useSites } from '../../context/OrgDataContext';
+import { useSiteCounts } from '../../hooks/sites/useSiteCounts';
 import { space } from '../../theme';
 
 const SEARCHABLE_FROM = 8;

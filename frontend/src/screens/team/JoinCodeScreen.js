@@ -17,8 +17,8 @@ import {
   Words,
 } from '../../components/ui';
 import { NO_TAGS_WARNING } from '../../constants/roles';
+import { useJoinCodes, useMembers } from '../../hooks/team/useTeam';
 import { useNow } from '../../hooks/useNow';
-import { useJoinCodes, useMembers } from '../../hooks/useTeam';
 import { space } from '../../theme';
 import { dayName, elapsedSince } from '../../utils/times';
 

@@ -5,11 +5,11 @@ import AccessFields from '../../components/team/AccessFields';
 import DemotionWarning from '../../components/team/DemotionWarning';
 import PersonPanel from '../../components/team/PersonPanel';
 import { ActionButton, Gone, Page, SaveBar, WhenLoaded } from '../../components/ui';
+import { useMemberRemoval } from '../../hooks/team/useMemberRemoval';
+import { useMembers } from '../../hooks/team/useTeam';
 import { useLeaveGuard } from '../../hooks/useLeaveGuard';
-import { useMemberRemoval } from '../../hooks/useMemberRemoval';
 import { useNow } from '../../hooks/useNow';
 import { useSaveForm } from '../../hooks/useSaveForm';
-import { useMembers } from '../../hooks/useTeam';
 import { elapsedSince } from '../../utils/times';
 
 /** Only what this admin changed, so that a form left open does not undo another admin's change. */

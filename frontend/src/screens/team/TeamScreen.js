@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import JoinCodeList from '../../components/team/JoinCodeList';
 import MemberList from '../../components/team/MemberList';
 import { ActionButton, OfflineBanner, Page, Segments, Stack, WhenLoaded } from '../../components/ui';
-import { useJoinCodes, useMembers } from '../../hooks/useTeam';
+import { useJoinCodes, useMembers } from '../../hooks/team/useTeam';
 import { space } from '../../theme';
 
 const VIEWS = [
