@@ -1,5 +1,7 @@
 export * from './limits.js';
 export * from './lists.js';
+export { sum } from './numbers.js';
+export * from './search.js';
 export * from './text.js';
 export * from './access/admins.js';
 export * from './access/joinCodes.js';

@@ -18,3 +18,10 @@ export function groupBy(items, keyOf) {
 }
 
 export const unique = (items) => [...new Set(items)];
+
+export const without = (items, others) => items.filter((item) => !others.includes(item));
+
+export const toggled = (items, item) => (items.includes(item) ? without(items, [item]) : [...items, item]);
+
+/** Whether two lists hold the very same items in the same order. */
+export const sameItems = (a, b) => a.length === b.length && a.every((item, i) => item === b[i]);

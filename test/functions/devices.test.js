@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { MINUTE_MS, openBeaconList } from '@picket/core';
-import { revokeDevicesOf } from '../../backend/src/services/devices.js';
+import { revokeDevicesOf } from '../../backend/src/services/revocations.js';
 import { isolatedBackend } from '../support/backends.js';
 import { createCompany } from '../support/company.js';
 

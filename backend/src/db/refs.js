@@ -31,6 +31,10 @@ export function orgRefs(db, orgId) {
 /** The organization above a document that a collection group query found. */
 export const orgRefsAbove = (ref) => orgRefs(ref.firestore, ref.path.split('/')[1]);
 
+/** What a save writes: the record `id`, or a new one under its form's `draftId` or else an id of the server's. */
+export const refToSave = (collection, { id, draftId }) =>
+  collection.doc(id ?? draftId ?? collection.doc().id);
+
 export const movementsOf = (assetRef) => assetRef.collection('movements');
 
 /** Points from a user to their one organization. */

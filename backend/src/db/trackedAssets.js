@@ -1,9 +1,9 @@
 // How `track`'s state and results lie in an asset's documents.
-import { nextFollowUpAt, statusAt } from '@picket/core';
+import { nextFollowUpAt, NO_BEACON, statusAt } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { commitOptimistically, stageIfUnchanged } from './conflicts.js';
 
-const BEACON_FIELDS = ['beaconUuid', 'beaconMajor', 'beaconMinor'];
+const BEACON_FIELDS = Object.keys(NO_BEACON);
 // Decoding fields is much of an upload's work, so each reader takes only its own.
 const HEARD_FIELDS = [...BEACON_FIELDS, 'name', 'tagIds', 'tracking', 'status', 'missingSince'];
 const REVISED_FIELDS = ['name', 'tagIds', 'tracking', 'lastSeenAt', 'followUpAt'];

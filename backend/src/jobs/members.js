@@ -1,4 +1,4 @@
-import { revokeDevicesOf } from '../services/devices.js';
+import { revokeDevicesOf } from '../services/revocations.js';
 
 export const signOutFormerMember = {
   name: 'signOutFormerMember',

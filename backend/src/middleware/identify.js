@@ -1,11 +1,6 @@
 import { hasRole } from '@picket/core';
 import { accountRef, orgRefs } from '../db/refs.js';
-import { deviceSignedOut, forbidden, unauthenticated } from '../errors.js';
-
-const ROLE_REFUSALS = {
-  admin: 'Only an admin can do that',
-  manager: 'Only an admin or a manager can do that',
-};
+import { deviceSignedOut, forbidden, lacksRole, signedOut } from '../errors.js';
 
 async function findMembership(db, userId) {
   const account = await accountRef(db, userId).get();
@@ -21,11 +16,11 @@ async function findMembership(db, userId) {
 export async function identify(db, auth, access) {
   const user = auth && { id: auth.uid, email: auth.token.email, authTime: auth.token.auth_time };
   if (access === 'anyone') return { user };
-  if (!user) throw unauthenticated('Sign in first', { reason: 'signed-out' });
+  if (!user) throw signedOut();
 
   const { org, member } = await findMembership(db, user.id);
   if (!member) throw forbidden('Ask your administrator for a join code', { reason: 'no-membership' });
   if (member.revokedSignIns.includes(user.authTime)) throw deviceSignedOut();
-  if (!hasRole(member, access)) throw forbidden(ROLE_REFUSALS[access]);
+  if (!hasRole(member, access)) throw lacksRole(access);
   return { user, org, member };
 }

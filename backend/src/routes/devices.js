@@ -6,8 +6,9 @@ import {
   registerDeviceSchema,
 } from '@picket/core';
 import { checkInDevice } from '../services/checkIns.js';
-import { registerDevice, revokeDevice, rotateDevice, signOutDevice } from '../services/devices.js';
+import { registerDevice, rotateDevice } from '../services/devices.js';
 import { savePushToken } from '../services/pushTokens.js';
+import { revokeDevice, signOutDevice } from '../services/revocations.js';
 
 export const deviceRoutes = {
   registerDevice: { access: 'staff', schema: registerDeviceSchema, run: registerDevice },

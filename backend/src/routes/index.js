@@ -9,7 +9,10 @@ import { sightingRoutes } from './sightings.js';
 import { siteRoutes } from './sites.js';
 import { tagRoutes } from './tags.js';
 
-/** Every callable: `{ access, schema, run }` by name. */
+/**
+ * Every callable: `{ access, schema, run }` by name. Any function may also have deployment `options`, be
+ * marked `sends` if it needs the senders' secrets, or `urgent` if an instance is kept warm for it.
+ */
 export const routes = {
   ...alertRoutes,
   ...assetRoutes,

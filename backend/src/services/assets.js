@@ -1,6 +1,7 @@
 import { BLANK_ASSET, NO_BEACON, UNTRACKED, beaconKeyOf, lackingBeaconParts, sameTags } from '@picket/core';
 import { Timestamp } from 'firebase-admin/firestore';
 import { findLinkedAssetId, stageBeaconLinks } from '../db/beaconIndex.js';
+import { refToSave } from '../db/refs.js';
 import { conflict, invalid, notFound } from '../errors.js';
 import { retagAlerts } from '../jobs/assets.js';
 import { stageJob } from './jobs.js';
@@ -39,7 +40,7 @@ async function requireFreeBeacon({ org }, transaction, key) {
 /** A draft that already exists is an earlier try whose answer was lost, so it is updated. */
 export async function saveAsset(ctx, { id, draftId, onlyIfUnlinked, ...fields }) {
   const { db, org } = ctx;
-  const ref = org.assets.doc(id ?? draftId ?? org.assets.doc().id);
+  const ref = refToSave(org.assets, { id, draftId });
   const edits = fields.beaconUuid === null ? { ...NO_BEACON, ...fields } : fields;
 
   const followUp = await db.runTransaction(async (transaction) => {

@@ -1,13 +1,13 @@
 import { MINUTE_MS } from '@picket/core';
-import { FieldValue, Timestamp } from 'firebase-admin/firestore';
-import { blocked, deviceSignedOut, forbidden, notFound } from '../errors.js';
+import { Timestamp } from 'firebase-admin/firestore';
+import { blocked, deviceGone, deviceOfAnother, deviceSignedOut } from '../errors.js';
 import { brokerUserOf, makeSecret, matchSecret, staleCredentials } from './deviceSecrets.js';
 
 const LAST_SCAN_EVERY_MS = MINUTE_MS;
 
-async function requireDevice(transaction, org, deviceId) {
+export async function requireDevice(transaction, org, deviceId) {
   const device = (await transaction.get(org.devices.doc(deviceId))).data();
-  if (!device) throw notFound('That device no longer exists');
+  if (!device) throw deviceGone();
   return device;
 }
 
@@ -20,7 +20,7 @@ export function registerDevice({ db, org, user, now }, { deviceId, platform, mod
     // Checked again here, or a call that overlaps a revocation would undo it.
     if (!member || member.revokedSignIns.includes(user.authTime)) throw deviceSignedOut();
     if (stored && stored.userId !== user.id) {
-      throw forbidden('That device belongs to someone else');
+      throw deviceOfAnother();
     }
 
     const brokerUser = brokerUserOf(org, deviceId);
@@ -77,56 +77,4 @@ export async function rotateDevice({ db, org, log }, { deviceId }) {
   });
   log.info('Device credentials rotated', { orgId: org.id, credVersion });
   return { credVersion };
-}
-
-/** Members may write tokens that no device vouches for, and a revoked phone must not keep one of those. */
-async function tokensAfterRevoking(transaction, org, member, deviceId) {
-  const devices = await transaction.get(org.devices.where('userId', '==', member.id));
-  const vouched = devices.docs.filter(({ id }) => id !== deviceId).map((other) => other.get('pushToken'));
-  return member.get('pushTokens').filter((token) => vouched.includes(token));
-}
-
-function endDevice({ db, org, now }, deviceId, { refuseSignIn }) {
-  return db.runTransaction(async (transaction) => {
-    const device = await requireDevice(transaction, org, deviceId);
-    const member = await transaction.get(org.members.doc(device.userId));
-    if (member.exists && refuseSignIn) {
-      transaction.update(member.ref, {
-        pushTokens: await tokensAfterRevoking(transaction, org, member, deviceId),
-        revokedSignIns: FieldValue.arrayUnion(device.authTime),
-      });
-    } else if (member.exists) {
-      transaction.update(member.ref, { pushTokens: FieldValue.arrayRemove(device.pushToken) });
-    }
-    transaction.update(org.deviceSecrets.doc(deviceId), { state: 'revoked' });
-    transaction.update(org.devices.doc(deviceId), {
-      revoked: true,
-      awaitingCredentials: false,
-      pushToken: null,
-      signedOutAt: device.signedOutAt ?? Timestamp.fromMillis(now),
-    });
-  });
-}
-
-/** Ends a device's uploads and pushes, and the sign-in that enrolled it. */
-export async function revokeDevice(ctx, { deviceId }) {
-  await endDevice(ctx, deviceId, { refuseSignIn: true });
-  ctx.log.info('Device revoked', { orgId: ctx.org.id });
-}
-
-/** Revokes every device of a user. Safe to repeat, and to run after their membership is gone. */
-export async function revokeDevicesOf(ctx, userId) {
-  const devices = await ctx.org.devices.where('userId', '==', userId).get();
-  for (const device of devices.docs) {
-    if (!device.get('revoked')) await revokeDevice(ctx, { deviceId: device.id });
-  }
-}
-
-/**
- * A phone's own goodbye. It takes the secret, even a rotated one, and no sign-in, because a phone that
- * signs out offline sends this later.
- */
-export async function signOutDevice(ctx, credentials) {
-  const { org, record } = await matchSecret(ctx, credentials);
-  await endDevice({ ...ctx, org }, record.id, { refuseSignIn: false });
 }

@@ -1,7 +1,7 @@
 import { unique } from '@picket/core';
 import { FieldValue } from 'firebase-admin/firestore';
 import { commitOptimistically, stageIfUnchanged } from '../db/conflicts.js';
-import { deviceSignedOut, forbidden, notFound } from '../errors.js';
+import { deviceGone, deviceOfAnother, deviceSignedOut } from '../errors.js';
 
 /** Who holds a token now, in any organization: a phone can change hands between companies too. */
 async function holdersOf(db, token) {
@@ -24,8 +24,8 @@ export async function savePushToken(ctx, { deviceId, token }) {
       db.getAll(org.devices.doc(deviceId), org.members.doc(user.id)),
       holdersOf(db, token),
     ]);
-    if (!device.exists) throw notFound('That device no longer exists');
-    if (device.get('userId') !== user.id) throw forbidden('That device belongs to someone else');
+    if (!device.exists) throw deviceGone();
+    if (device.get('userId') !== user.id) throw deviceOfAnother();
     if (device.get('revoked') || !member.exists) throw deviceSignedOut();
 
     const others = member.get('pushTokens').filter((held) => held !== device.get('pushToken'));

@@ -2,6 +2,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { isDeepStrictEqual } from 'node:util';
 import { formatNumber, LIMITS, SECOND_MS, SITE_DEFAULTS, siteSchema } from '@picket/core';
 import { stageCatalogChange } from '../db/catalogVersion.js';
+import { refToSave } from '../db/refs.js';
 import { blocked, notFound } from '../errors.js';
 import { placeAssets } from '../jobs/sites.js';
 import { validate } from '../middleware/validate.js';
@@ -29,7 +30,7 @@ async function requireRoomForSite(org, transaction) {
 
 export async function saveSite(ctx, { id, draftId, ...edits }) {
   const { db, org } = ctx;
-  const ref = org.sites.doc(id ?? draftId ?? org.sites.doc().id);
+  const ref = refToSave(org.sites, { id, draftId });
 
   const finishPlacing = await db.runTransaction(async (transaction) => {
     const stored = (await transaction.get(ref)).data();

@@ -1,4 +1,5 @@
 import { formatNumber, LIMITS, tagNameKey } from '@picket/core';
+import { refToSave } from '../db/refs.js';
 import { blocked, conflict, invalid, notFound } from '../errors.js';
 
 function stageTag(org, writer, ref, name) {
@@ -19,7 +20,7 @@ export async function requireTags({ db, org }, tagIds, transaction) {
 }
 
 export function saveTag({ db, org }, { id, draftId, name }) {
-  const ref = org.tags.doc(id ?? draftId ?? org.tags.doc().id);
+  const ref = refToSave(org.tags, { id, draftId });
   return db.runTransaction(async (transaction) => {
     const [stored, namesakes] = await Promise.all([
       transaction.get(ref),

@@ -1,5 +1,5 @@
 import { beaconKeyOf } from '../beacons/identity.js';
-import { unique } from '../lists.js';
+import { unique, without } from '../lists.js';
 
 export const NO_BEACON = { beaconUuid: null, beaconMajor: null, beaconMinor: null };
 
@@ -9,7 +9,7 @@ export const BLANK_ASSET = { name: '', serial: '', notes: '', tagIds: [], ...NO_
 export const sameTags = (a, b) => a.length === b.length && a.every((tagId) => b.includes(tagId));
 
 export function retagged(tagIds, { addTagIds, removeTagIds }) {
-  return unique([...tagIds.filter((tagId) => !removeTagIds.includes(tagId)), ...addTagIds]);
+  return unique([...without(tagIds, removeTagIds), ...addTagIds]);
 }
 
 /** The editable fields of `after` that differ from `before`. A beacon's three parts go together. */

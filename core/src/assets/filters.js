@@ -1,7 +1,8 @@
 import { normalizeUuid } from '../beacons/identity.js';
+import { perRecord } from '../perRecord.js';
+import { everyWordTest } from '../search.js';
 import { foldText } from '../text.js';
 import { statusAt } from '../tracking/index.js';
-import { perRecord } from './perRecord.js';
 import { homeSiteIdOf, silenceOf } from './whereabouts.js';
 
 export const NO_FILTERS = { search: '', status: null, concern: null, tagId: null, siteId: null };
@@ -24,10 +25,9 @@ const searchTextOf = perRecord(({ name, serial }) => {
 
 /** Every word must appear in the name or serial number. A pasted UUID finds the assets that use it. */
 function searchTest(search) {
-  const words = foldText(search).split(/\s+/).filter(Boolean);
+  const hasEveryWord = everyWordTest(search);
   const uuid = normalizeUuid(search);
-  return (asset) =>
-    words.every((word) => searchTextOf(asset).includes(word)) || (uuid !== null && asset.beaconUuid === uuid);
+  return (asset) => hasEveryWord(searchTextOf(asset)) || (uuid !== null && asset.beaconUuid === uuid);
 }
 
 /** The assets that pass every filter, in their given order. `world` is `{ sitesById, now }`. */

@@ -1,3 +1,5 @@
+import { describeAlert } from '../alerts/story.js';
+
 const HELD_BACK = {
   cooldown: "No alert: within the site's cooldown",
   switched_off: 'No alert: switched off for this site',
@@ -12,8 +14,7 @@ function remarkOn({ heldBack, reportedLate, alertId }) {
 
 /** A movement's `title`, and a `remark` that says why, if nobody was told at the time. */
 export function describeMovement(movement) {
-  const verb = movement.type === 'left' ? 'Left' : 'Returned to';
-  return { title: `${verb} ${movement.siteName}`, remark: remarkOn(movement) };
+  return { title: describeAlert(movement), remark: remarkOn(movement) };
 }
 
 /** Going from site to site makes two movements at one instant, of which the arrival is the later. */

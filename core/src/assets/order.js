@@ -1,6 +1,6 @@
+import { perRecord } from '../perRecord.js';
 import { foldText } from '../text.js';
 import { statusAt } from '../tracking/index.js';
-import { perRecord } from './perRecord.js';
 
 const MOST_URGENT_FIRST = ['off_site', 'unknown', 'on_site'];
 const NUMBER_WIDTH = 16;

@@ -1,5 +1,6 @@
 import { distanceM, offsetBy, offsetFrom } from '../geo/index.js';
 import { LIMITS } from '../limits.js';
+import { clamp } from '../numbers.js';
 import { withCornerInserted, withCornerMoved, withPointPlaced } from './drawing.js';
 
 const SOUTH = -Math.PI / 2;
@@ -39,7 +40,7 @@ export function handlesOf(boundary, shortestSplitM) {
 function withEdgeAt(boundary, point) {
   const { min, max } = LIMITS.radiusM;
   const { eastM, northM } = offsetFrom(boundary.center, point);
-  const radiusM = Math.max(min, Math.min(max, Math.round(distanceM(boundary.center, point))));
+  const radiusM = clamp(Math.round(distanceM(boundary.center, point)), min, max);
   return { ...boundary, radiusM, handleAngle: Math.atan2(northM, eastM) };
 }
 

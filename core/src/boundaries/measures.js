@@ -1,6 +1,7 @@
-import { perRecord } from '../assets/perRecord.js';
 import { distanceM, offsetBy, offsetFrom, siteContains } from '../geo/index.js';
 import { outlineOf } from '../geo/outlines.js';
+import { sum } from '../numbers.js';
+import { perRecord } from '../perRecord.js';
 import { edgesMeet, flatEdges, lengthOf } from './edges.js';
 
 // Neighbours that share a fence are drawn by finger, and do not count as overlapping.
@@ -8,7 +9,7 @@ const SHARED_FENCE_M = 1;
 
 export function perimeterM({ shape, vertices, radiusM }) {
   if (shape === 'circle') return 2 * Math.PI * radiusM;
-  return vertices.reduce((sum, vertex, i) => sum + distanceM(vertex, vertices.at(i - 1)), 0);
+  return sum(vertices.map((vertex, i) => distanceM(vertex, vertices.at(i - 1))));
 }
 
 /** The south-west and north-east corners of the box around a boundary; none while nothing is drawn. */

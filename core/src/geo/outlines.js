@@ -1,12 +1,10 @@
+import { clamp, sum } from '../numbers.js';
+import { perRecord } from '../perRecord.js';
 import { distanceM, M_PER_DEGREE, metresPerDegreeEast, offsetFrom, wrapLongitude } from './points.js';
 
 // A point on the edge is inside, also when rounding has moved it a hair.
 const EDGE_M = 0.001;
 const EDGE_DEGREES = 1e-6;
-
-const polygons = new WeakMap();
-
-const sum = (values) => values.reduce((total, value) => total + value, 0);
 
 function circleOutline({ lat, lng }, radiusM) {
   const center = { lat, lng };
@@ -28,7 +26,7 @@ function squaredDistanceToEdge({ easts, norths }, i, { eastM, northM }) {
   const dy = norths[i + 1] - norths[i];
   const x = eastM - easts[i];
   const y = northM - norths[i];
-  const along = Math.max(0, Math.min(1, (x * dx + y * dy) / (dx * dx + dy * dy || 1)));
+  const along = clamp((x * dx + y * dy) / (dx * dx + dy * dy || 1), 0, 1);
   const gapX = x - along * dx;
   const gapY = y - along * dy;
   return gapX * gapX + gapY * gapY;
@@ -82,11 +80,11 @@ function polygonOutline(vertices) {
   };
 }
 
+const keptPolygonOutline = perRecord(polygonOutline);
+
 /** A site's geometry, ready for many questions. A list of corners is prepared once: replace it to redraw. */
 export function outlineOf({ shape, center, radiusM, vertices }) {
-  if (shape === 'circle') return circleOutline(center, radiusM);
-  if (!polygons.has(vertices)) polygons.set(vertices, polygonOutline(vertices));
-  return polygons.get(vertices);
+  return shape === 'circle' ? circleOutline(center, radiusM) : keptPolygonOutline(vertices);
 }
 
 export const siteContains = (site, point) => outlineOf(site).contains(point);

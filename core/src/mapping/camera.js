@@ -1,10 +1,11 @@
 // Web Mercator, as every map draws it. A camera is `{ center, zoom }`, and a view is a camera with the
 // `width` and `height` of the map in points. World positions run from 0 to 1, eastwards and southwards.
+import { RADIANS } from '../geo/points.js';
+import { clamp } from '../numbers.js';
 
 const TILE_POINTS = 256;
 const EQUATOR_M = 40_075_017;
 const LAST_LATITUDE = 85.0511;
-const RADIANS = Math.PI / 180;
 const NO_PADDING = { top: 0, right: 0, bottom: 0, left: 0 };
 
 /** `fitted` is as close as the map goes unasked: beyond it, GPS error is larger than the gaps shown. */
@@ -16,7 +17,7 @@ export const worldSizeAt = (zoom) => TILE_POINTS * 2 ** zoom;
 const shortWayRound = (dx) => dx - Math.round(dx);
 
 export function toWorld({ lat, lng }) {
-  const sine = Math.sin(Math.max(-LAST_LATITUDE, Math.min(LAST_LATITUDE, lat)) * RADIANS);
+  const sine = Math.sin(clamp(lat, -LAST_LATITUDE, LAST_LATITUDE) * RADIANS);
   return { x: lng / 360 + 0.5, y: 0.5 - Math.atanh(sine) / (2 * Math.PI) };
 }
 

@@ -1,4 +1,4 @@
-import { perRecord } from '../assets/perRecord.js';
+import { perRecord } from '../perRecord.js';
 import { statusAt } from '../tracking/status.js';
 import { cameraFitting, fromWorld, toWorld, worldSizeAt } from './camera.js';
 

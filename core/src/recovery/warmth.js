@@ -1,4 +1,5 @@
 import { SECOND_MS } from '../limits.js';
+import { clamp } from '../numbers.js';
 
 // Beacons often ship with their power at one metre unset, as 0 or as a transmit power.
 const POWER_AT_ONE_METRE = { usual: -59, min: -95, max: -35 };
@@ -28,7 +29,7 @@ export function warmthOf(beacon) {
   const loss = signalLossDb(beacon);
   const warmth = (LOSS_DB.faintest - loss) / (LOSS_DB.faintest - LOSS_DB.touching);
   return {
-    warmth: Math.min(Math.max(warmth, 0), 1),
+    warmth: clamp(warmth, 0, 1),
     range: RANGES.find(({ upToLossDb }) => loss <= upToLossDb).range,
   };
 }

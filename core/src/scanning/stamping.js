@@ -1,5 +1,6 @@
 import { distanceM } from '../geo/index.js';
 import { LIMITS, SECOND_MS } from '../limits.js';
+import { clamp } from '../numbers.js';
 import { fixProblem } from '../tracking/index.js';
 
 export const FIX_LIFETIME_MS = 30 * SECOND_MS;
@@ -8,8 +9,6 @@ export const FIX_LIFETIME_MS = 30 * SECOND_MS;
 const TOP_SPEED_M_PER_MS = 40 / SECOND_MS;
 
 export const isUsableFix = (fix) => !fix.mocked && !fixProblem(fix);
-
-const clamp = (value, low, high) => Math.min(Math.max(value, low), high);
 
 /** How far the phone is likely to have gone between one of its fixes and another moment. */
 function travelM(fixes, index, at) {

@@ -1,6 +1,7 @@
 // The drift guard: whether a fix on the far side of one boundary is a crossing. docs/tracking.md explains it.
 import { distanceM } from '../geo/points.js';
 import { SCAN_WINDOW_MS } from '../limits.js';
+import { clamp } from '../numbers.js';
 import { CLEARLY_MOVED_M, isSecondOpinion, keepsPace, restingSpots, steadyOrigins, STEP_M } from './trail.js';
 
 const FROM_AFAR_M = 200;
@@ -11,7 +12,7 @@ const EVIDENCE = { needed: 18, least: 1, most: 4 };
 const WEIGHT = { least: 0.5, most: 4 };
 const SIGNAL = { atOneMetre: -59, farthestM: 45 };
 
-const within = ({ least, most }, value) => Math.max(least, Math.min(most, value));
+const within = ({ least, most }, value) => clamp(value, least, most);
 
 const hasDriftGuard = (site) => site.driftGuard !== false;
 

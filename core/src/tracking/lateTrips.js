@@ -1,6 +1,6 @@
 // Sightings older than the newest one never change the status, but may hold a trip that nobody else reported.
 import { alwaysDecides } from './drift.js';
-import { boundariesBetween, boundaryOf, cross, followFix, placeAt } from './place.js';
+import { boundariesBetween, boundarySeenFrom, cross, followFix, placeAt } from './place.js';
 import { extendTrail, isNewStep, startTrail } from './trail.js';
 
 const CROSSINGS_KEPT = 12;
@@ -27,7 +27,7 @@ function beginTrip(index, state, { previous, trail }, fix) {
   const homeIds = siteIdsAt(index, state, fix.seenAt);
   const unweighed = state.place.doubts.length === 0 && fix.seenAt > state.doubtedUntil;
   const isNews = boundariesBetween(homeIds, index.idsAround(fix)).some(
-    (siteId) => unweighed || alwaysDecides(boundaryOf(index, homeIds, siteId), fix),
+    (siteId) => unweighed || alwaysDecides(boundarySeenFrom(index, homeIds, siteId), fix),
   );
   if (!isNews) return null;
   // Before the first sighting that came in time, only the late ones can say where the asset started.

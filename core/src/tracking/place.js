@@ -4,21 +4,19 @@
 //   trail     see trail.js
 //   nearestM  the least earshot at any waypoint so far
 //   doubts    the boundaries that later fixes dispute, each with the position settled before the dispute
-import { unique } from '../lists.js';
+import { sameItems, unique, without } from '../lists.js';
 import { earshotM, freshDoubt, weighFix } from './drift.js';
 import { addsNothingTo, extendTrail, isNewStep, startTrail } from './trail.js';
 
 export const positionOf = ({ lat, lng, accuracyM }) => ({ lat, lng, accuracyM });
 
-const without = (ids, others) => ids.filter((id) => !others.includes(id));
-
 /** The boundaries between two lists of sites, in the order of travel: outwards, then inwards. */
 export function boundariesBetween(fromIds, toIds) {
-  if (fromIds.length === toIds.length && fromIds.every((id, i) => id === toIds[i])) return [];
+  if (sameItems(fromIds, toIds)) return [];
   return [...without(fromIds, toIds), ...without(toIds, fromIds).reverse()];
 }
 
-export function boundaryOf(index, siteIds, siteId) {
+export function boundarySeenFrom(index, siteIds, siteId) {
   const { site, outline } = index.byId.get(siteId);
   return { site, outline, inside: siteIds.includes(siteId) };
 }
@@ -58,7 +56,7 @@ function weighBoundaries(index, place, fix) {
   const differing = boundariesBetween(place.siteIds, index.idsAround(fix));
   if (differing.length === 0 && place.doubts.length === 0) return [];
   return unique([...differing, ...place.doubts.map(({ siteId }) => siteId)]).map((siteId) => {
-    const boundary = boundaryOf(index, place.siteIds, siteId);
+    const boundary = boundarySeenFrom(index, place.siteIds, siteId);
     const before = place.doubts.find((doubt) => doubt.siteId === siteId) ?? {
       siteId,
       settled: place.settled,

@@ -2,6 +2,7 @@
 // Jitter adds no waypoint, so an asset at rest needs no write.
 import { distanceM } from '../geo/points.js';
 import { SCAN_WINDOW_MS, SECOND_MS } from '../limits.js';
+import { sum } from '../numbers.js';
 
 export const STEP_M = 25;
 /** Farther than the fix of a still phone jumps. */
@@ -60,7 +61,7 @@ export function steadyOrigins(trail, fix) {
     return (
       taken.length >= TRAVEL_STEPS &&
       directM - Math.max(...taken) >= TRAVEL_M &&
-      directM >= STRAIGHTNESS * taken.reduce((total, step) => total + step)
+      directM >= STRAIGHTNESS * sum(taken)
     );
   });
 }

@@ -1,4 +1,4 @@
-import { chunk, groupFieldOf, LIMITS, newestAlertFirst } from '@picket/core';
+import { chunk, groupFieldOf, LIMITS, newestAlertFirst, sum } from '@picket/core';
 import { getDocsFromServer, limit, orderBy, query, startAfter, where } from 'firebase/firestore';
 import { callFunction } from './client';
 import { orgCollection, orgDocument, toRecord, visibleQueries, watchDocument, watchQueries } from './live';
@@ -63,7 +63,7 @@ export async function acknowledgeAlerts(firebase, ids) {
       callFunction(firebase, 'acknowledgeAlerts', { alertIds }),
     ),
   );
-  return answers.reduce((sum, { acknowledged }) => sum + acknowledged, 0);
+  return sum(answers.map(({ acknowledged }) => acknowledged));
 }
 
 export const getDeliveryChannels = (firebase) => callFunction(firebase, 'getDeliveryChannels');

@@ -1,4 +1,4 @@
-import { unique } from '@picket/core';
+import { sameItems, unique } from '@picket/core';
 import { packStored, unpackStored, userKey } from '../utils/storedData';
 
 // Android's storage holds 2 MB a row. Spreading records by id also means that one change rewrites one row.
@@ -11,7 +11,6 @@ function bucketOf(id) {
 }
 
 const emptyBuckets = () => Array.from({ length: BUCKETS }, () => []);
-const sameRecords = (a, b) => a.length === b?.length && a.every((record, i) => record === b[i]);
 
 // Field names are half of a record's size, so a bucket stores them once.
 function toTable(records) {
@@ -47,7 +46,9 @@ export function createListCache(storage, { userId, orgId }, name) {
       const buckets = emptyBuckets();
       for (const item of items) buckets[bucketOf(item.id)].push(item);
       const changed = buckets.flatMap((records, index) =>
-        sameRecords(records, stored[index]) ? [] : [[keyOf(index), packStored(toTable(records))]],
+        stored[index] && sameItems(records, stored[index])
+          ? []
+          : [[keyOf(index), packStored(toTable(records))]],
       );
       stored = buckets;
       try {

@@ -12,3 +12,6 @@ export function withRecords({ items, byId }, records) {
   const sameOrder = sameSize && changed.every(({ id, name }) => name === byId.get(id)?.name);
   return { items: sameOrder ? items.map(({ id }) => nextById.get(id)) : sortByName(records), byId: nextById };
 }
+
+/** Whether the server has confirmed a list, so that a record which it lacks is really gone. */
+export const isConfirmed = ({ syncing, offline }) => !syncing && !offline;

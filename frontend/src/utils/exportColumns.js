@@ -1,9 +1,10 @@
 import { describeMovement, homeSiteIdOf, registerColumns, statusAt } from '@picket/core';
 import { format } from 'date-fns/format';
+import { ALERT_LOOKS } from '../constants/alerts';
 import { ROLL_CALL_LOOKS } from '../constants/rollCall';
 import { STATUS_LOOKS } from '../constants/statuses';
+import { phoneTimeZone } from './times';
 
-const EVENTS = { left: 'Left', returned: 'Returned', found: 'Found' };
 const LONGEST_TITLE = 50;
 
 /** Names come from users, so only their letters and digits go into a file's name. */
@@ -14,9 +15,8 @@ export function exportFileName(title, now) {
 
 /** On the phone's clock, as the screens are, and in the one form that every spreadsheet reads as a time. */
 function timeColumn(header, timeOf) {
-  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   return [
-    `${header} (${timeZone})`,
+    `${header} (${phoneTimeZone()})`,
     (record) => timeOf(record) && format(timeOf(record), 'yyyy-MM-dd HH:mm:ss'),
   ];
 }
@@ -39,7 +39,7 @@ export const assetColumns = ({ sitesById, tagsById }, now) => [
 export const alertColumns = () => [
   timeColumn('Time', ({ createdAt }) => createdAt),
   ['Asset', ({ assetName }) => assetName],
-  ['Event', ({ type }) => EVENTS[type]],
+  ['Event', ({ type }) => ALERT_LOOKS[type].label],
   ['Site', ({ siteName }) => siteName],
   ...pointColumns('lat', 'lng'),
   ['Acknowledged by', ({ ackAt, ackByName }) => ackAt && (ackByName ?? 'A former member')],
@@ -50,7 +50,7 @@ export const movementColumns = (asset) => [
   timeColumn('Time', ({ at }) => at),
   ['Asset', () => asset.name],
   ['Serial number', () => asset.serial],
-  ['Event', ({ type }) => EVENTS[type]],
+  ['Event', ({ type }) => ALERT_LOOKS[type].label],
   ['Site', ({ siteName }) => siteName],
   ...pointColumns('lat', 'lng'),
   ['Remark', (movement) => describeMovement(movement).remark],

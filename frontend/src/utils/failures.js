@@ -1,4 +1,5 @@
 export const SAVE_FAILED = "Couldn't save, retry";
+export const DELETE_FAILED = "Couldn't delete, retry";
 
 const NO_CONNECTION = 'Check your connection and try again.';
 const CAUSES = {

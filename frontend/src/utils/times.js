@@ -25,3 +25,8 @@ export function elapsedSince(at, now) {
   if (elapsed < DAY_MS) return `${Math.floor(elapsed / HOUR_MS)} h ago`;
   return `${countOf(Math.floor(elapsed / DAY_MS), 'day')} ago`;
 }
+
+export const phoneTimeZone = () => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+/** "New York" for America/New_York. */
+export const cityOf = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');

@@ -1,3 +1,4 @@
+import { sameItems, unique } from '@picket/core';
 import { useState } from 'react';
 
 /**
@@ -7,7 +8,7 @@ import { useState } from 'react';
 export function useOldestFirst(elements) {
   const [shownKeys, setShownKeys] = useState([]);
   const byKey = new Map(elements.map((element) => [element.key, element]));
-  const keys = [...new Set([...shownKeys.filter((key) => byKey.has(key)), ...byKey.keys()])];
-  if (keys.length !== shownKeys.length || keys.some((key, i) => key !== shownKeys[i])) setShownKeys(keys);
+  const keys = unique([...shownKeys.filter((key) => byKey.has(key)), ...byKey.keys()]);
+  if (!sameItems(keys, shownKeys)) setShownKeys(keys);
   return keys.map((key) => byKey.get(key));
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAssets } from '../../context/OrgDataContext';
+import { isConfirmed } from '../../sync/listContents';
 import AssetRow from '../assets/AssetRow';
 import { Row, Section } from '../ui';
 
@@ -7,7 +8,7 @@ import { Row, Section } from '../ui';
 export default function AlertAsset({ alert: { assetId, assetName } }) {
   const navigation = useNavigation();
   const asset = useAssets(({ byId }) => byId.get(assetId));
-  const listIsCurrent = useAssets(({ syncing, offline }) => !syncing && !offline);
+  const listIsCurrent = useAssets(isConfirmed);
   if (!asset && !listIsCurrent) return null;
 
   return (

@@ -1,4 +1,4 @@
-import { countOf, nameSome, storyOf } from '@picket/core';
+import { countOf, nameSome, sameItems, storyOf } from '@picket/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { ALERT_LOOKS, REMINDER_LABELS } from '../../constants/alerts';
@@ -62,9 +62,7 @@ function AlertCard({ fold, onOpen }) {
 }
 
 // Folds are made anew at every change, while an unchanged alert keeps its object.
-const sameAlerts = (a, b) => a.length === b.length && a.every((alert, index) => alert === b[index]);
-
-export default memo(AlertCard, (a, b) => a.onOpen === b.onOpen && sameAlerts(a.fold.alerts, b.fold.alerts));
+export default memo(AlertCard, (a, b) => a.onOpen === b.onOpen && sameItems(a.fold.alerts, b.fold.alerts));
 
 const useStyles = themedStyles((colors) => ({
   card: { flexDirection: 'row', padding: 0 },

@@ -1,5 +1,6 @@
 import { ALERT_LOOKS } from '../../constants/alerts';
 import { useSites } from '../../context/OrgDataContext';
+import { optionsOf } from '../../utils/options';
 import { ChipRail, ChoiceChip, PickerChip } from '../ui';
 
 const TYPE_OPTIONS = ['left', 'returned', 'found'].map((value) => ({ value, ...ALERT_LOOKS[value] }));
@@ -25,7 +26,7 @@ export default function AlertFilters({ filters, onChange }) {
       <PickerChip
         label="Site"
         anyLabel="All sites"
-        options={sites.map(({ id, name }) => ({ value: id, label: name }))}
+        options={optionsOf(sites)}
         value={filters.siteId}
         onChange={(siteId) => change({ siteId })}
       />

@@ -2,6 +2,7 @@ import { describeAlert } from '@picket/core';
 import { ALERT_LOOKS, REMINDER_LABELS } from '../../constants/alerts';
 import { useSites } from '../../context/OrgDataContext';
 import { useNow } from '../../hooks/useNow';
+import { isConfirmed } from '../../sync/listContents';
 import { dayAndTime } from '../../utils/times';
 import { Row, Section } from '../ui';
 import { acknowledgedBy } from './Acknowledgement';
@@ -21,7 +22,7 @@ function stepsOf(alert) {
 export default function AlertTimeline({ alert }) {
   const now = useNow();
   const siteIsGone = useSites(
-    ({ byId, syncing, offline }) => Boolean(alert.siteId) && !syncing && !offline && !byId.has(alert.siteId),
+    (sites) => Boolean(alert.siteId) && isConfirmed(sites) && !sites.byId.has(alert.siteId),
   );
   return (
     <Section title="What happened" note={siteIsGone && 'This site has since been deleted.'}>

@@ -1,16 +1,16 @@
-import { useAnnounce } from '../../context/FeedbackContext';
-import { useAdapters } from '../../context/RuntimeContext';
-import { useAction } from '../../hooks/useAction';
+import { useCopy } from '../../hooks/useCopy';
 import { RoundButton, Row, Section } from '../ui';
 
 function CopyButton({ what, text }) {
-  const { sharing } = useAdapters();
-  const announce = useAnnounce();
-  const copying = useAction(async () => {
-    await sharing.copy(text);
-    announce(`${what[0].toUpperCase()}${what.slice(1)} copied`);
-  }, "Couldn't copy, retry");
-  return <RoundButton icon="copy-outline" tone="brand" label={`Copy the ${what}`} onPress={copying.run} />;
+  const copying = useCopy(`${what[0].toUpperCase()}${what.slice(1)} copied`);
+  return (
+    <RoundButton
+      icon="copy-outline"
+      tone="brand"
+      label={`Copy the ${what}`}
+      onPress={() => copying.run(text)}
+    />
+  );
 }
 
 export default function AssetFacts({ asset: { notes, serial, beaconUuid, beaconMajor, beaconMinor } }) {

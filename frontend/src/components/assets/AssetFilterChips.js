@@ -1,8 +1,7 @@
 import { useMemo } from 'react';
 import { useAssets, useSites, useTags } from '../../context/OrgDataContext';
+import { optionsOf } from '../../utils/options';
 import { PickerChip } from '../ui';
-
-const optionsOf = (records) => records.map(({ id, name }) => ({ value: id, label: name }));
 
 /** Staff see only part of the register, so most of the organization's tags would match nothing for them. */
 function useTagsInUse(chosenId) {

@@ -2,8 +2,9 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { space, themedStyles } from '../../theme';
 import TagChips from '../tags/TagChips';
-import { Icon, Panel, Pill, Stack, Words } from '../ui';
+import { Icon, Panel, Stack, Words } from '../ui';
 import AssetDisc from './AssetDisc';
+import MissingPill from './MissingPill';
 import StatusPill from './StatusPill';
 import Whereabouts from './Whereabouts';
 
@@ -44,7 +45,7 @@ function AssetRow({ asset, selected, onPress, onLongPress }) {
         <Whereabouts asset={asset} />
         {(isMissing || asset.tagIds.length > 0) && (
           <Stack row gap="xs" style={styles.chips}>
-            {isMissing && <Pill label="Missing" icon="flag" tone="bad" />}
+            {isMissing && <MissingPill />}
             <TagChips tagIds={asset.tagIds} max={isMissing ? 1 : TAGS_SHOWN} style={styles.tags} />
           </Stack>
         )}

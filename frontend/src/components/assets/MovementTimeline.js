@@ -1,6 +1,7 @@
 import { describeMovement } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { ALERT_LOOKS } from '../../constants/alerts';
 import { useMovements } from '../../hooks/assets/useAssetHistory';
 import { useNow } from '../../hooks/useNow';
 import { space, themedStyles } from '../../theme';
@@ -9,10 +10,6 @@ import { Icon, IconDisc, Touchable, Words } from '../ui';
 import HistorySection from './HistorySection';
 
 const MOVEMENTS_SHOWN = 50;
-const LOOKS = {
-  left: { icon: 'exit', tone: 'bad' },
-  returned: { icon: 'enter', tone: 'good' },
-};
 
 function Movement({ movement, isLast }) {
   const styles = useStyles();
@@ -26,7 +23,7 @@ function Movement({ movement, isLast }) {
   return (
     <Frame style={styles.movement} {...opensAlert}>
       <View style={styles.rail}>
-        <IconDisc {...LOOKS[movement.type]} size={36} />
+        <IconDisc {...ALERT_LOOKS[movement.type]} size={36} />
         {!isLast && <View style={styles.thread} />}
       </View>
       <View style={styles.text}>

@@ -1,4 +1,4 @@
-import { countOf, tagChangeSchema } from '@picket/core';
+import { countOf, tagChangeSchema, toggled, without } from '@picket/core';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { tagAssets } from '../../api/assets';
@@ -6,8 +6,6 @@ import { useTags } from '../../context/OrgDataContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import TagPicker from '../tags/TagPicker';
 import { ChoiceChip, FieldError, SaveBar, Section, Sheet, Stack } from '../ui';
-
-const without = (ids, dropped) => ids.filter((id) => !dropped.includes(id));
 
 /** Adds tags to many assets and takes others off. A tag that is not chosen stays as it is on each. */
 export default function RetagSheet({ assets, onSaved, onClose }) {
@@ -35,10 +33,7 @@ export default function RetagSheet({ assets, onSaved, onClose }) {
 
   function toggleRemoved(id) {
     form.setValue('addTagIds', without(addTagIds, [id]));
-    form.setValue(
-      'removeTagIds',
-      removeTagIds.includes(id) ? without(removeTagIds, [id]) : [...removeTagIds, id],
-    );
+    form.setValue('removeTagIds', toggled(removeTagIds, id));
   }
 
   return (

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAssets, useSites } from '../../context/OrgDataContext';
 import { useHasRole } from '../../context/SessionContext';
+import { isConfirmed } from '../../sync/listContents';
 import { Banner } from '../ui';
-
-const isConfirmed = ({ phase, syncing, offline }) => phase === 'ready' && !syncing && !offline;
 
 /** Names the step that still keeps a new organization from getting any alert. */
 export default function SetUpBanner() {

@@ -3,6 +3,7 @@ import { deleteAccount } from '../../api/account';
 import { useAnnounce } from '../../context/FeedbackContext';
 import { useSession } from '../../context/SessionContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { DELETE_FAILED } from '../../utils/failures';
 import { FormField, SaveBar, Sheet, Words } from '../ui';
 import { PASSWORD_FIELD } from './fieldKinds';
 
@@ -17,7 +18,7 @@ export default function DeleteAccountSheet({ onClose }) {
       await signOut();
       announce('Account deleted');
     },
-    failureMessage: "Couldn't delete, retry",
+    failureMessage: DELETE_FAILED,
   });
   return (
     <Sheet

@@ -2,10 +2,11 @@ import { formatCoordinates, formatLength } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import AssetDisc from '../assets/AssetDisc';
+import MissingPill from '../assets/MissingPill';
 import StatusPill from '../assets/StatusPill';
 import Whereabouts from '../assets/Whereabouts';
 import TagChips from '../tags/TagChips';
-import { Pill, Stack } from '../ui';
+import { Stack } from '../ui';
 import FactLine from './FactLine';
 import MapCard from './MapCard';
 
@@ -24,7 +25,7 @@ export default function AssetCard({ asset, onClose }) {
     >
       <Stack row gap="xs">
         <StatusPill asset={asset} />
-        {missingSince != null && <Pill label="Missing" icon="flag" tone="bad" />}
+        {missingSince != null && <MissingPill />}
         <TagChips tagIds={asset.tagIds} max={missingSince ? 1 : 2} style={styles.shrink} />
       </Stack>
       {lat != null && (

@@ -1,3 +1,4 @@
+import { sum } from '@picket/core';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { STATUS_LOOKS } from '../../constants/statuses';
@@ -18,7 +19,7 @@ function arcsOf(counts, total) {
   return present.map((status, i) => ({
     status,
     share: shares[i],
-    start: shares.slice(0, i).reduce((sum, share) => sum + share, 0),
+    start: sum(shares.slice(0, i)),
   }));
 }
 

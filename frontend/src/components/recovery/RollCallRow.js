@@ -5,6 +5,7 @@ import { ROLL_CALL_LOOKS } from '../../constants/rollCall';
 import { useWhereabouts } from '../../hooks/assets/useWhereabouts';
 import { space } from '../../theme';
 import { clockTime } from '../../utils/times';
+import MissingPill from '../assets/MissingPill';
 import { Icon, Panel, Pill, Words } from '../ui';
 
 function News({ asset, heardAt, startedAt }) {
@@ -38,11 +39,7 @@ function RollCallRow({ result, ...facts }) {
         </Words>
         <News {...facts} />
       </View>
-      {missingSince ? (
-        <Pill label="Missing" icon="flag" tone="bad" />
-      ) : (
-        isSought && <Pill label="Find it" tone="brand" />
-      )}
+      {missingSince ? <MissingPill /> : isSought && <Pill label="Find it" tone="brand" />}
     </Panel>
   );
 }

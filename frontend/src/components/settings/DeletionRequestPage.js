@@ -1,10 +1,9 @@
 import { DELETION_DELAY_MS, NEEDS_AN_ADMIN } from '@picket/core';
 import { useNavigation } from '@react-navigation/native';
 import { cancelDeletion, requestDeletion } from '../../api/account';
-import { useConfirm } from '../../context/FeedbackContext';
 import { useMember } from '../../context/SessionContext';
 import { useDeletionRequest } from '../../hooks/settings/useDeletionRequest';
-import { useAction } from '../../hooks/useAction';
+import { useAction, useConfirmedAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { dayAndTime } from '../../utils/times';
 import { ActionButton, Banner, FactStrip, Page, Row, Section, WhenLoaded, Words } from '../ui';
@@ -20,10 +19,9 @@ const QUESTION = {
 export default function DeletionRequestPage({ isLastAdmin = false, sources = [] }) {
   const navigation = useNavigation();
   const member = useMember();
-  const confirm = useConfirm();
   const now = useNow();
   const deletion = useDeletionRequest();
-  const request = useAction(requestDeletion);
+  const request = useConfirmedAction(() => QUESTION, requestDeletion);
   const cancel = useAction(cancelDeletion);
   const pending = deletion.record;
   const needed = [deletion, ...sources];
@@ -37,7 +35,7 @@ export default function DeletionRequestPage({ isLastAdmin = false, sources = [] 
       label="Delete my data"
       disabled={isLastAdmin}
       busy={request.busy}
-      onPress={async () => (await confirm(QUESTION)) && request.run(member)}
+      onPress={() => request.run(member)}
     />
   );
 

@@ -1,10 +1,10 @@
+import { unique } from '@picket/core';
 import { rawTimeZones } from '@vvo/tzdb';
 import { useMemo, useState } from 'react';
+import { cityOf, phoneTimeZone } from '../../utils/times';
 import { OptionSheet, Row } from '../ui';
 
 const UTC = { value: 'UTC', label: 'UTC', detail: 'Coordinated Universal Time' };
-
-const cityOf = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
 
 // Hermes cannot list its time zones, so the names come from a package.
 const listZones = () => [
@@ -19,7 +19,7 @@ const listZones = () => [
 /** Every zone, led by the chosen one and this phone's own. */
 function zoneOptions(chosen) {
   const zones = listZones();
-  const leading = [...new Set([chosen, new Intl.DateTimeFormat().resolvedOptions().timeZone])];
+  const leading = unique([chosen, phoneTimeZone()]);
   return [
     ...leading.map((value) => zones.find((zone) => zone.value === value) ?? { value, label: cityOf(value) }),
     ...zones.filter(({ value }) => !leading.includes(value)).sort((a, b) => (a.label < b.label ? -1 : 1)),

@@ -3,6 +3,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useOrganization } from '../../context/SessionContext';
 import { space } from '../../theme';
+import { cityOf } from '../../utils/times';
 import { FieldError, RadioRow, Section, Stack } from '../ui';
 import DayPicker from './DayPicker';
 import TimeRow from './TimeRow';
@@ -42,7 +43,6 @@ export default function AlertHoursField({ form }) {
     onChange(kept[next] ?? MODES[next].hours);
   }
 
-  const city = timeZone.split('/').at(-1).replaceAll('_', ' ');
   return (
     <>
       <Section title="Alert hours">
@@ -58,7 +58,10 @@ export default function AlertHoursField({ form }) {
         ))}
       </Section>
       {hours && (
-        <Section title={MODES[mode].spanTitle} note={`Hours are in ${city} time. ${MODES[mode].effect}`}>
+        <Section
+          title={MODES[mode].spanTitle}
+          note={`Hours are in ${cityOf(timeZone)} time. ${MODES[mode].effect}`}
+        >
           <Stack gap="xs" style={styles.days}>
             <DayPicker
               label="Days on which the hours begin"

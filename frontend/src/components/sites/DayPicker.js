@@ -1,3 +1,4 @@
+import { toggled } from '@picket/core';
 import { useWindowDimensions } from 'react-native';
 import { WEEK } from '../../utils/siteWords';
 import { ChoiceGrid } from '../ui';
@@ -8,8 +9,7 @@ const WHOLE_WEEK_FROM_WIDTH = 360;
 
 export default function DayPicker({ label, days, onChange }) {
   const { width } = useWindowDimensions();
-  const toggle = (day) =>
-    onChange(days.includes(day) ? days.filter((each) => each !== day) : [...days, day].sort());
+  const toggle = (day) => onChange(toggled(days, day).sort());
   return (
     <ChoiceGrid
       multiple

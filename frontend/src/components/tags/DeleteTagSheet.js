@@ -5,7 +5,7 @@ import { askForTagHolders, deleteTag } from '../../api/tags';
 import { useLive } from '../../hooks/useLive';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useColors } from '../../theme';
-import { describeFailure } from '../../utils/failures';
+import { DELETE_FAILED, describeFailure } from '../../utils/failures';
 import Monogram from '../team/Monogram';
 import { Banner, Row, SaveBar, Section, Sheet, Words } from '../ui';
 
@@ -50,7 +50,7 @@ export default function DeleteTagSheet({ tag, assets, onClose }) {
     save: deleteTag,
     savedMessage: () => `“${tag.name}” deleted`,
     onSaved: onClose,
-    failureMessage: "Couldn't delete, retry",
+    failureMessage: DELETE_FAILED,
   });
   return (
     <Sheet

@@ -1,7 +1,8 @@
-import { foldText } from '@picket/core';
+import { filterByPhrase, toggled } from '@picket/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTags } from '../../context/OrgDataContext';
+import { isConfirmed } from '../../sync/listContents';
 import { space } from '../../theme';
 import { ActionButton, ChoiceChip, FieldError, SearchField, Stack, Words } from '../ui';
 import TagNameSheet from './TagNameSheet';
@@ -9,14 +10,16 @@ import TagNameSheet from './TagNameSheet';
 const SHOWN_UNCHOSEN = 16;
 
 /** Takes a tag out of the choice when someone deletes it, since it has no chip left to do that with. */
-function useDropDeleted({ byId, phase, offline, syncing }, value, onChange, justCreatedId) {
+function useDropDeleted(tags, value, onChange, justCreatedId) {
+  const { byId } = tags;
+  const confirmed = isConfirmed(tags);
   const dropDeleted = useEffectEvent(() => {
     const kept = value.filter((id) => byId.has(id) || id === justCreatedId);
     if (kept.length < value.length) onChange(kept);
   });
   useEffect(() => {
-    if (phase === 'ready' && !offline && !syncing) dropDeleted();
-  }, [byId, phase, offline, syncing]);
+    if (confirmed) dropDeleted();
+  }, [byId, confirmed]);
 }
 
 /** Chooses any number of tags, by id. A missing one can be made on the spot. */
@@ -27,10 +30,9 @@ export default function TagPicker({ value, onChange, error }) {
   const [createdId, setCreatedId] = useState(null);
   useDropDeleted(tags, value, onChange, createdId);
 
-  const wanted = foldText(search.trim());
-  const matches = tags.items.filter(({ name }) => foldText(name).includes(wanted));
+  const matches = filterByPhrase(tags.items, search);
   const shown = matches.filter(({ id }, index) => index < SHOWN_UNCHOSEN || value.includes(id));
-  const toggle = (id) => onChange(value.includes(id) ? value.filter((each) => each !== id) : [...value, id]);
+  const toggle = (id) => onChange(toggled(value, id));
 
   function chooseCreated(id) {
     setCreatedId(id);

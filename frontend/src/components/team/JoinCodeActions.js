@@ -1,10 +1,10 @@
 import { formatJoinCode, JOINING_STEPS } from '@picket/core';
 import { useState } from 'react';
 import { revokeJoinCode } from '../../api/team';
-import { useAnnounce } from '../../context/FeedbackContext';
 import { useAdapters } from '../../context/RuntimeContext';
 import { useOrganization } from '../../context/SessionContext';
 import { useAction, useConfirmedAction } from '../../hooks/useAction';
+import { useCopy } from '../../hooks/useCopy';
 import { ActionButton, Row, Section } from '../ui';
 import MailCodeSheet from './MailCodeSheet';
 
@@ -19,13 +19,9 @@ const REVOKE = {
 export default function JoinCodeActions({ code, children }) {
   const { sharing } = useAdapters();
   const organization = useOrganization();
-  const announce = useAnnounce();
   const [mailing, setMailing] = useState(false);
 
-  const copy = useAction(async () => {
-    await sharing.copy(formatJoinCode(code));
-    announce('Code copied');
-  }, "Couldn't copy, retry");
+  const copy = useCopy('Code copied');
   const share = useAction(
     () => sharing.shareText(`Join ${organization.name} on Picket. ${JOINING_STEPS} ${formatJoinCode(code)}`),
     "Couldn't share, retry",
@@ -35,7 +31,7 @@ export default function JoinCodeActions({ code, children }) {
   return (
     <>
       <Section title="Pass it on">
-        <Row icon="copy" label="Copy" trailing={null} onPress={() => copy.run()} />
+        <Row icon="copy" label="Copy" trailing={null} onPress={() => copy.run(formatJoinCode(code))} />
         <Row icon="share-social" label="Share" trailing={null} onPress={() => share.run()} />
         <Row icon="mail" label="Send by email" onPress={() => setMailing(true)} />
       </Section>

@@ -1,4 +1,4 @@
-import { foldText, ROLE_NAMES, ROLES } from '@picket/core';
+import { everyWordTest, foldText, ROLE_NAMES, ROLES } from '@picket/core';
 import { useState } from 'react';
 import { useTags } from '../../context/OrgDataContext';
 import { useMember } from '../../context/SessionContext';
@@ -10,11 +10,10 @@ const byRoleThenName = (a, b) =>
   ROLES.indexOf(a.role) - ROLES.indexOf(b.role) || a.name.localeCompare(b.name);
 
 function searchMembers(members, search, tagsById) {
-  const words = foldText(search).split(/\s+/);
+  const hasEveryWord = everyWordTest(search);
   return members.filter(({ name, email, role, tagIds }) => {
     const tagNames = tagIds.map((id) => tagsById.get(id)?.name);
-    const text = foldText([name, email, ROLE_NAMES[role], ...tagNames].join(' '));
-    return words.every((word) => text.includes(word));
+    return hasEveryWord(foldText([name, email, ROLE_NAMES[role], ...tagNames].join(' ')));
   });
 }
 

@@ -1,4 +1,4 @@
-import { foldText } from '@picket/core';
+import { filterByPhrase } from '@picket/core';
 import { useRef, useState } from 'react';
 import { FlatList, Platform, StyleSheet } from 'react-native';
 import { space } from '../../theme';
@@ -17,10 +17,7 @@ const SEARCHABLE_FROM = 12;
 export default function OptionSheet({ options, value, onChange, onClose, ...sheet }) {
   const [search, setSearch] = useState('');
   const afterDismissal = useRef(null);
-  const wanted = foldText(search.trim());
-  const shown = wanted
-    ? options.filter(({ label, detail = '' }) => foldText(`${label} ${detail}`).includes(wanted))
-    : options;
+  const shown = filterByPhrase(options, search, ({ label, detail = '' }) => `${label} ${detail}`);
 
   function close() {
     setSearch('');

@@ -1,8 +1,8 @@
 import LoadFailure from './LoadFailure';
 import LoadingCards from './LoadingCards';
 
-/** Shows its children once every one of `sources`, each from `useLive`, has loaded. */
-export default function WhenLoaded({ what, sources, children }) {
+/** Shows its children once every one of `sources`, each `{ phase, error, retry }`, has loaded. */
+export default function WhenLoaded({ what, sources, placeholder = <LoadingCards count={3} />, children }) {
   const failed = sources.filter(({ phase }) => phase === 'failed');
   if (failed.length > 0) {
     return (
@@ -13,5 +13,5 @@ export default function WhenLoaded({ what, sources, children }) {
       />
     );
   }
-  return sources.every(({ phase }) => phase === 'ready') ? children : <LoadingCards count={3} />;
+  return sources.every(({ phase }) => phase === 'ready') ? children : placeholder;
 }

@@ -2,6 +2,7 @@ import { countOf } from '@picket/core';
 import { deleteAssets, markMissing } from '../../api/assets';
 import { useAnnounce } from '../../context/FeedbackContext';
 import { useLatestAssets } from '../../context/OrgDataContext';
+import { DELETE_FAILED } from '../../utils/failures';
 import { useAction, useConfirmedAction } from '../useAction';
 
 const idsOf = (assets) => assets.map(({ id }) => id);
@@ -31,7 +32,7 @@ export function useDeleteAssets(onDeleted) {
       announce(`${naming(assets)} deleted`);
       onDeleted();
     },
-    "Couldn't delete, retry",
+    DELETE_FAILED,
   );
 }
 

@@ -1,9 +1,8 @@
-import { DEVICE_STANDINGS, foldText, groupBy, standingOf } from '@picket/core';
-import { useCallback, useState } from 'react';
+import { DEVICE_STANDINGS, filterByPhrase, groupBy, standingOf } from '@picket/core';
+import { useState } from 'react';
 import { watchDevices } from '../../api/devices';
-import { useMember } from '../../context/SessionContext';
 import { useMembers } from '../team/useTeam';
-import { useLive } from '../useLive';
+import { useAdminList } from '../useAdminList';
 import { useNow } from '../useNow';
 
 const byUrgencyThenName = (a, b) =>
@@ -13,22 +12,18 @@ const byUrgencyThenName = (a, b) =>
 
 /** The members' devices, each with its `userName` and `standing`, and the search and filter over them. */
 export function useDevices() {
-  const { orgId } = useMember();
-  const devices = useLive(
-    useCallback((firebase, ...handlers) => watchDevices(firebase, orgId, ...handlers), [orgId]),
-  );
+  const devices = useAdminList(watchDevices);
   const members = useMembers();
   const now = useNow();
   const [search, setSearch] = useState('');
   const [standing, setStanding] = useState(null);
 
   const names = new Map(members.items.map(({ userId, name }) => [userId, name]));
-  const all = (devices.items ?? [])
+  const all = devices.items
     .filter(({ userId }) => names.has(userId))
     .map((device) => ({ ...device, userName: names.get(device.userId), standing: standingOf(device, now) }))
     .sort(byUrgencyThenName);
-  const sought = foldText(search.trim());
-  const found = all.filter(({ userName, model }) => foldText(`${userName} ${model ?? ''}`).includes(sought));
+  const found = filterByPhrase(all, search, ({ userName, model }) => `${userName} ${model ?? ''}`);
   const byStanding = groupBy(found, (device) => device.standing);
 
   const lists = [devices, members];

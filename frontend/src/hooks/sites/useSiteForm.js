@@ -3,6 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { deleteSite, saveSite } from '../../api/sites';
 import { useAnnounce } from '../../context/FeedbackContext';
+import { DELETE_FAILED } from '../../utils/failures';
 import { useConfirmedAction } from '../useAction';
 import { useDraftId } from '../useDraftId';
 import { useLeaveGuard } from '../useLeaveGuard';
@@ -74,7 +75,7 @@ export function useSiteForm(site) {
       announce(`“${site.name}” deleted`);
       setDeleted(true);
     },
-    "Couldn't delete, retry",
+    DELETE_FAILED,
   );
 
   useEffect(() => {

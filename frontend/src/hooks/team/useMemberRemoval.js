@@ -1,8 +1,8 @@
 import { formatJoinCode, openCodesKnownTo } from '@picket/core';
 import { removeMember } from '../../api/team';
-import { useAnnounce, useConfirm } from '../../context/FeedbackContext';
+import { useAnnounce } from '../../context/FeedbackContext';
 import { useMember } from '../../context/SessionContext';
-import { useAction } from '../useAction';
+import { useConfirmedAction } from '../useAction';
 import { useNow } from '../useNow';
 import { useJoinCodes } from './useTeam';
 
@@ -15,28 +15,28 @@ function describeRemoval(isYou, codes) {
   return `${who} phones stop scanning.${codes.length > 0 ? revoked : ''}`;
 }
 
-/** `ask()` says what removing a member does, and removes them on a yes. */
+const removalQuestion = ({ name }, isYou, codes) => ({
+  title: isYou ? 'Leave the team?' : `Remove ${name}?`,
+  message: describeRemoval(isYou, codes),
+  confirmLabel: isYou ? 'Leave' : 'Remove',
+  destructive: true,
+});
+
+/** `run()` says what removing a member does, and removes them on a yes. */
 export function useMemberRemoval(member, onRemoved) {
   const isYou = useMember().userId === member.userId;
   const joinCodes = useJoinCodes();
   const codes = openCodesKnownTo(member, joinCodes.items, useNow());
-  const confirm = useConfirm();
   const announce = useAnnounce();
-  const { run, busy } = useAction(async (firebase) => {
-    await removeMember(firebase, member.userId);
-    announce(isYou ? 'You left the team' : `${member.name} removed`);
-    if (!isYou) onRemoved();
-  }, "Couldn't remove, retry");
+  const removal = useConfirmedAction(
+    () => removalQuestion(member, isYou, codes),
+    async (firebase) => {
+      await removeMember(firebase, member.userId);
+      announce(isYou ? 'You left the team' : `${member.name} removed`);
+      if (!isYou) onRemoved();
+    },
+    "Couldn't remove, retry",
+  );
 
-  async function ask() {
-    const agreed = await confirm({
-      title: isYou ? 'Leave the team?' : `Remove ${member.name}?`,
-      message: describeRemoval(isYou, codes),
-      confirmLabel: isYou ? 'Leave' : 'Remove',
-      destructive: true,
-    });
-    if (agreed) await run();
-  }
-
-  return { ask, busy, codes, label: isYou ? 'Leave the team' : 'Remove from team' };
+  return { ...removal, codes, label: isYou ? 'Leave the team' : 'Remove from team' };
 }

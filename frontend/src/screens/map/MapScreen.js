@@ -1,7 +1,7 @@
 import { useNavigationState } from '@react-navigation/native';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import AssetMap from '../../components/map/AssetMap';
-import { LoadFailure, Page } from '../../components/ui';
+import { Page, WhenLoaded } from '../../components/ui';
 import { useAssets, useSites } from '../../context/OrgDataContext';
 import { useColors } from '../../theme';
 
@@ -13,18 +13,16 @@ export default function MapScreen({ navigation, route }) {
 
   if (lists.every(({ phase }) => phase === 'ready'))
     return <AssetMap target={route.params} onBack={onBack} />;
-  const failed = lists.filter(({ phase }) => phase === 'failed');
+
   return (
     <Page title="Map" onBack={onBack}>
-      {failed.length > 0 ? (
-        <LoadFailure
-          what="sites and assets"
-          error={failed[0].error}
-          onRetry={() => failed.forEach(({ retry }) => retry())}
-        />
-      ) : (
-        <ActivityIndicator aria-label="Loading the map" size="large" color={fill} style={styles.waiting} />
-      )}
+      <WhenLoaded
+        what="sites and assets"
+        sources={lists}
+        placeholder={
+          <ActivityIndicator aria-label="Loading the map" size="large" color={fill} style={styles.waiting} />
+        }
+      />
     </Page>
   );
 }

@@ -6,6 +6,7 @@ import { Banner, FormField, Page, SaveBar, Stack } from '../../components/ui';
 import { useAnnounce } from '../../context/FeedbackContext';
 import { SessionContext, useOrganization } from '../../context/SessionContext';
 import { useSaveForm } from '../../hooks/useSaveForm';
+import { DELETE_FAILED } from '../../utils/failures';
 
 const schema = organizationDeletionSchema.extend(passwordCheckSchema.shape);
 
@@ -30,7 +31,7 @@ export default function DeleteOrganizationScreen({ navigation }) {
       await session.getState().signOut();
       announce(`“${name}” deleted`);
     },
-    failureMessage: "Couldn't delete, retry",
+    failureMessage: DELETE_FAILED,
   });
   return (
     <Page

@@ -1,4 +1,4 @@
-import { foldText } from '@picket/core';
+import { filterByPhrase } from '@picket/core';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import OfflineBar from '../../components/assets/OfflineBar';
@@ -39,8 +39,7 @@ export default function SitesScreen({ navigation }) {
         />
       );
     }
-    const wanted = foldText(search.trim());
-    const shown = wanted ? sites.items.filter(({ name }) => foldText(name).includes(wanted)) : sites.items;
+    const shown = filterByPhrase(sites.items, search);
     if (shown.length === 0) return <NoMatches what="sites" onClear={() => setSearch('')} />;
     return (
       <CardList data={shown} renderItem={({ item }) => <SiteCard site={item} counts={countsAt(item.id)} />} />

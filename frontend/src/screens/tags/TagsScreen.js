@@ -1,4 +1,4 @@
-import { countByTag, foldText } from '@picket/core';
+import { countByTag, filterByPhrase } from '@picket/core';
 import { useMemo, useState } from 'react';
 import { askForTagHolders } from '../../api/tags';
 import OfflineBar from '../../components/assets/OfflineBar';
@@ -77,7 +77,7 @@ export default function TagsScreen({ navigation }) {
           <BlankSlate icon="pricetags" title="No tags yet" message={PURPOSE} action={newTag} />
         ) : (
           <CardList
-            data={tags.items.filter(({ name }) => foldText(name).includes(foldText(search.trim())))}
+            data={filterByPhrase(tags.items, search)}
             ListHeaderComponent={head}
             ListEmptyComponent={<NoMatches what="tags" onClear={() => setSearch('')} />}
             renderItem={({ item }) => (

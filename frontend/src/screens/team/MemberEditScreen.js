@@ -41,7 +41,7 @@ function MemberForm({ member, onDone }) {
         icon="person-remove"
         label={removal.label}
         busy={removal.busy}
-        onPress={removal.ask}
+        onPress={removal.run}
       />
     </Page>
   );
