@@ -1,7 +1,7 @@
-// Join codes come before members, so that nobody joins with the tag behind the sweep.
 import { FieldValue } from 'firebase-admin/firestore';
 import { sweep } from '../db/sweep.js';
 
+// Join codes come before members, so that nobody joins with the tag behind the sweep.
 const TAGGED_COLLECTIONS = ['joinCodes', 'members', 'assets', 'alerts'];
 
 export const stripTag = {
